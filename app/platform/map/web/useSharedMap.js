@@ -1,0 +1,50 @@
+import { useEffect, useLayoutEffect, useState, useSyncExternalStore } from 'react';
+
+// One map serves every screen: it moves into the frame that asked last, tiles and all.
+const claims = [];
+const listeners = new Set();
+let engine = null;
+let loading = false;
+
+function handOver() {
+  listeners.forEach((listener) => listener());
+}
+
+function subscribe(listener) {
+  listeners.add(listener);
+  return () => listeners.delete(listener);
+}
+
+async function load(town) {
+  if (engine || loading) return;
+  loading = true;
+  try {
+    const { createEngine } = await import('./engine');
+    engine = await createEngine(town);
+    handOver();
+  } catch {
+    // No WebGL, or no network for the chunk: the ground stays plain, and the next screen tries again.
+  }
+  loading = false;
+}
+
+/** The map's engine while it is this caller's turn to show it, else null. */
+export function useSharedMap(town, active) {
+  const [claim] = useState(() => ({}));
+
+  useLayoutEffect(() => {
+    if (!active) return;
+    claims.push(claim);
+    handOver();
+    return () => {
+      claims.splice(claims.indexOf(claim), 1);
+      handOver();
+    };
+  }, [claim, active]);
+
+  useEffect(() => {
+    if (active) load(town);
+  }, [town, active]);
+
+  return useSyncExternalStore(subscribe, () => (claims.at(-1) === claim ? engine : null));
+}
