@@ -8,6 +8,8 @@ const RADIANS_PER_DEGREE = Math.PI / 180;
 
 export const metresPerDegreeLon = (lat) => METRES_PER_DEGREE * Math.cos(lat * RADIANS_PER_DEGREE);
 
+export const toPoint = ([lon, lat]) => ({ lat, lon });
+
 export function distanceM(a, b) {
   const east = (a.lon - b.lon) * metresPerDegreeLon((a.lat + b.lat) / 2);
   const north = (a.lat - b.lat) * METRES_PER_DEGREE;
