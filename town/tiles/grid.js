@@ -1,0 +1,18 @@
+export const MIN_ZOOM = 8;
+// The app's map enlarges these tiles for closer views (app/platform/map/web/style.js).
+export const MAX_ZOOM = 15;
+
+export const tileKey = (z, x, y) => `${z}/${x}/${y}`;
+
+/** The Web Mercator tile that holds a position. */
+export function tileAt([lon, lat], z) {
+  const y = 0.5 - Math.atanh(Math.sin((lat * Math.PI) / 180)) / (2 * Math.PI);
+  return { x: Math.floor((lon / 360 + 0.5) * 2 ** z), y: Math.floor(y * 2 ** z) };
+}
+
+export function* tilesOver([west, south, east, north], z) {
+  const [first, last] = [tileAt([west, north], z), tileAt([east, south], z)];
+  for (let x = first.x; x <= last.x; x++) {
+    for (let y = first.y; y <= last.y; y++) yield { z, x, y };
+  }
+}
