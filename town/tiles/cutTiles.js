@@ -6,13 +6,13 @@ import { MAX_ZOOM, MIN_ZOOM, tilesOver } from './grid.js';
 
 const POINT = 1;
 // Routes leave the town's box by a ring road, and the map should not end where the service does.
-const SURROUNDINGS_M = 5000;
+const SURROUNDINGS_M = 3000;
 
 /** Yields `{ z, x, y, bytes }` for each tile around the bbox that has something in it. */
 export function* cutTiles(features, bbox) {
   const index = new GeoJSONVT(
     { type: 'FeatureCollection', features },
-    { maxZoom: MAX_ZOOM, indexMaxZoom: 0, tolerance: 4 },
+    { maxZoom: MAX_ZOOM, indexMaxZoom: 0, tolerance: 5 },
   );
   const surroundings = widen(bbox, SURROUNDINGS_M);
   for (let zoom = MIN_ZOOM; zoom <= MAX_ZOOM; zoom++) {

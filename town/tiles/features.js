@@ -1,9 +1,11 @@
 import polylabel from 'polylabel';
-import { createProjection, ringAreaM2, toPoint } from '../geo.js';
+import { createProjection, polygonsAreaM2, ringAreaM2, toPoint } from '../geo.js';
 import { areaDrawing, lineDrawings, pointDrawings } from './classify.js';
+import { MAX_ZOOM, zoomForPixel } from './grid.js';
 
 // In shares of a shape's size: coarse is quick, and a label only has to sit well inside.
 const LABEL_PRECISION = 0.05;
+const SMALLEST_AREA_PIXELS = 3;
 
 const feature = (type, coordinates, drawing) => ({
   type: 'Feature',
@@ -37,9 +39,16 @@ function areaFeatures(extract, element) {
   if (!polygons) return [];
   const middle = labels.length > 0 && labelPosition(polygons);
   return [
-    ...(area ? [feature('MultiPolygon', polygons, area)] : []),
+    ...(area ? [feature('MultiPolygon', polygons, onceVisible(area, polygons))] : []),
     ...labels.map((drawing) => feature('Point', middle, drawing)),
   ];
+}
+
+/** From afar, ponds and lawns would be specks that only make a tile heavier. */
+function onceVisible(drawing, polygons) {
+  const sideM = Math.sqrt(Math.abs(polygonsAreaM2(polygons)));
+  const zoom = zoomForPixel(sideM / SMALLEST_AREA_PIXELS, polygons[0][0][0][1]);
+  return zoom > drawing.minZoom ? { ...drawing, minZoom: Math.min(zoom, MAX_ZOOM) } : drawing;
 }
 
 /** A spot well inside the largest polygon: the centroid of an L-shaped house is in its yard. */

@@ -1,6 +1,14 @@
+import { metresPerDegreeLon } from '../geo.js';
+
 export const MIN_ZOOM = 8;
 // The app's map enlarges these tiles for closer views (app/platform/map/web/style.js).
 export const MAX_ZOOM = 15;
+
+const TILE_PIXELS = 512;
+
+/** The zoom at which a pixel is about this many metres wide. */
+export const zoomForPixel = (metres, lat) =>
+  Math.round(Math.log2((360 * metresPerDegreeLon(lat)) / (TILE_PIXELS * metres)));
 
 export const tileKey = (z, x, y) => `${z}/${x}/${y}`;
 

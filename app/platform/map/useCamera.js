@@ -1,4 +1,4 @@
-import { useEffect, useEffectEvent, useRef, useState } from 'react';
+import { useEffect, useEffectEvent, useState } from 'react';
 import { useReducedMotion } from 'react-native-reanimated';
 import { createCameraDirector } from './cameraDirector';
 import { useCarPositions } from './useCarPositions';
@@ -14,12 +14,9 @@ export function useCamera(props, { ready, layout, moveCamera }) {
   const { width, height, padding, window } = layout;
   const reducedMotion = useReducedMotion();
   const [director] = useState(() => createCameraDirector(town.center));
-  const placed = useRef(false);
 
   function move(camera) {
-    if (!camera) return;
-    moveCamera(camera, placed.current && !reducedMotion ? MOVE_MS : 0);
-    placed.current = true;
+    if (camera) moveCamera(camera, reducedMotion ? 0 : MOVE_MS);
   }
 
   const frame = useEffectEvent(() =>

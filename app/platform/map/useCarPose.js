@@ -44,7 +44,12 @@ function createAnimator(onPose) {
     });
   }
 
-  return { jump, glide, stop };
+  function forget() {
+    stop();
+    pose = null;
+  }
+
+  return { jump, glide, forget };
 }
 
 /** Calls a stable `onPose` on each frame of the car's movement, and with null while it has no place. */
@@ -53,7 +58,8 @@ export function useCarPose(car, onPose) {
   const track = useMemo(() => measure(decodePath(car.path)), [car.path]);
   const animator = useMemo(() => createAnimator(onPose), [onPose]);
 
-  useEffect(() => animator.stop, [animator]);
+  // Another source of positions is another car, which must not drive over from the last one's place.
+  useEffect(() => animator.forget, [animator, car.subscribe]);
   useCarPositions(car, (position) =>
     reducedMotion ? animator.jump(position) : animator.glide(position, track),
   );

@@ -38,11 +38,13 @@ export default function NativeSurface(props) {
     },
   });
 
-  function startMove(region, { isGesture }) {
+  function noticeGesture(region, { isGesture }) {
     if (IS_APPLE ? touched.current : isGesture) gesture.grab();
   }
 
-  async function endMove(region) {
+  async function endMove(region, details) {
+    // A drag that interrupts an animation may have had no start of its own.
+    if (IS_APPLE) noticeGesture(region, details);
     if (!gesture.isDragging()) return;
     // The region's own centre ignores the padding on some maps; the point under the pin cannot.
     const { latitude, longitude } = await map.current
@@ -89,7 +91,7 @@ export default function NativeSurface(props) {
         showsCompass={false}
         showsIndoors={false}
         onMapReady={() => setLoaded(true)}
-        onRegionChangeStart={startMove}
+        onRegionChangeStart={noticeGesture}
         onRegionChangeComplete={endMove}
       >
         <RouteLines route={route} previousRoute={previousRoute} />

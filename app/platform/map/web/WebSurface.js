@@ -5,8 +5,9 @@ import { useCarPose } from '../useCarPose';
 import { useSharedMap } from './useSharedMap';
 
 function Car({ engine, car }) {
-  useLayoutEffect(() => engine.car.show(car.tariff), [engine, car.tariff]);
+  useLayoutEffect(() => engine.car.setTariff(car.tariff), [engine, car.tariff]);
   useCarPose(car, engine.car.place);
+  useEffect(() => () => engine.car.place(null), [engine]);
   return null;
 }
 

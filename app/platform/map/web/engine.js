@@ -6,6 +6,8 @@ import { createCar, createMarkerSet } from './markers';
 import { createStyle } from './style';
 
 const MAX_PIXEL_RATIO = 2;
+// Tags the events of our own moves. The rider's carry no sure sign: a wheel's has no source event.
+const OURS = { isOurs: true };
 
 const tilesOf = (town) =>
   `${API_URL}/v1/tiles/{z}/{x}/{y}.mvt?v=${encodeURIComponent(town.tilesVersion)}`;
@@ -55,6 +57,7 @@ export async function createEngine(firstTown) {
 
   const size = { width: 0, height: 0 };
   const paths = {};
+  let placed = false;
   let tiles = tilesOf(firstTown);
 
   function setPath(source, path) {
@@ -74,7 +77,7 @@ export async function createEngine(firstTown) {
       if (width === size.width && height === size.height) return;
       Object.assign(size, { width, height });
       Object.assign(container.style, { width: `${width}px`, height: `${height}px` });
-      map.resize();
+      map.resize(OURS);
     },
 
     setTown(town) {
@@ -94,13 +97,15 @@ export async function createEngine(firstTown) {
 
     moveCamera({ lat, lon, zoom }, { height, padding }, duration) {
       const bottom = padding.bottom + size.height - height;
-      map.easeTo({ center: [lon, lat], zoom, padding: { top: padding.top, bottom }, duration });
+      const view = { center: [lon, lat], zoom, padding: { top: padding.top, bottom } };
+      map.easeTo({ ...view, duration: placed ? duration : 0 }, OURS);
+      placed = true;
     },
 
     /** Reports the start of the rider's own moves and the end of any. Returns how to stop. */
     watchMoves(onGrab, onRest) {
       const subscriptions = [
-        map.on('movestart', ({ originalEvent }) => originalEvent && onGrab()),
+        map.on('movestart', ({ isOurs }) => isOurs || onGrab()),
         map.on('moveend', () => {
           const { lat, lng } = map.getCenter();
           onRest({ lat, lon: lng, zoom: map.getZoom() });

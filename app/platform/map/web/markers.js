@@ -41,16 +41,9 @@ export function createMarkerSet(map) {
 
 export function createCar(map) {
   const marker = createMarker();
-  let lastPose = null;
   return {
-    /** Returns the function that hides the car again. */
-    show(tariff) {
-      dress(marker, carPicture(tariff), 'car', 'map-car');
-      if (lastPose) place(marker, map, lastPose);
-      return () => void marker.remove();
-    },
+    setTariff: (tariff) => dress(marker, carPicture(tariff), 'car', 'map-car'),
     place(pose) {
-      lastPose = pose;
       if (pose) place(marker.setRotation(pose.heading), map, pose);
       else marker.remove();
     },
