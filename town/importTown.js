@@ -33,7 +33,7 @@ export async function importTown({ file, name, areaFile, dataDir, onProgress = (
   onProgress('Saving');
   const importedAt = new Date().toISOString();
   const bytes = await saveTown(dataDir, { outline, center, importedAt, routes, addresses, tiles });
-  return {
+  const summary = {
     name: townName,
     areaSource: source,
     areaKm2: Math.round(polygonsAreaM2(polygons) / 1e5) / 10,
@@ -42,6 +42,18 @@ export async function importTown({ file, name, areaFile, dataDir, onProgress = (
     bytes,
     seconds: Math.round((performance.now() - startedAt) / 100) / 10,
   };
+  onProgress(describeSummary(summary));
+  return summary;
+}
+
+function describeSummary({ name, areaSource, areaKm2, counts, file, bytes, seconds }) {
+  const inWords = (key) => key.replace(/[A-Z]/g, (capital) => ` ${capital.toLowerCase()}`);
+  return [
+    `Imported ${name} in ${seconds} s`,
+    `  service area: ${areaKm2} km², from ${areaSource}`,
+    ...Object.entries(counts).map(([key, n]) => `  ${inWords(key)}: ${n.toLocaleString('en')}`),
+    `  saved as: ${file} (${(bytes / 1024 / 1024).toFixed(1)} MB)`,
+  ].join('\n');
 }
 
 async function readDrawnArea(areaFile, name = '') {

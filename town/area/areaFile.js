@@ -17,7 +17,8 @@ export async function readAreaFile(file) {
     const found = [...new Set(geometries.map(({ type }) => type))].join(', ') || 'no geometry';
     throw new TownError(`${file} has no polygon (found: ${found}). Draw the area as a polygon.`);
   }
-  return polygons.map((rings) => {
+  const distinct = new Map(polygons.map((rings) => [JSON.stringify(rings), rings]));
+  return [...distinct.values()].map((rings) => {
     if (!Array.isArray(rings) || rings.length === 0) throw malformed(file, rings);
     return rings.map((ring) => readRing(file, ring));
   });

@@ -49,7 +49,11 @@ async function peek(file) {
 function formatOf(file, head) {
   if (head.length === 0) throw new TownError(`${file} is empty. Download the extract again.`);
   if (head.subarray(0, 32).includes('OSMHeader')) return 'pbf';
-  if (new TextDecoder().decode(head).trimStart().startsWith('<')) return 'xml';
+  const text = new TextDecoder().decode(head).trimStart();
+  if (/^<(!doctype )?html/i.test(text)) {
+    throw new TownError(`${file} is a web page, not an extract. Its download probably failed.`);
+  }
+  if (text.startsWith('<')) return 'xml';
   if (ARCHIVE_START.test(head.toString('hex'))) {
     throw new TownError(`${file} is an archive. Unpack it and import the file inside.`);
   }

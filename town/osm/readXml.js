@@ -54,6 +54,15 @@ export async function readXml(file, onElement) {
     if (element) onElement(element);
     element = null;
   });
+  parser.on('xmldecl', ({ encoding = 'UTF-8' }) => {
+    if (/^utf-?8$/i.test(encoding)) return;
+    throw new TownError(`${file} is in ${encoding}. Save it in UTF-8.`);
+  });
+  // Overpass ends an export that ran out of time or memory as well-formed XML, with a remark.
+  parser.on('text', (text) => {
+    if (element || !text.includes('runtime error')) return;
+    throw new TownError(`${file} is an incomplete export (${text.trim()}). Export it again.`);
+  });
   parser.on('error', (cause) => {
     throw new TownError(`${file} is cut short or damaged at line ${cause.message}`, { cause });
   });

@@ -36,8 +36,9 @@ export function accessOf(tags, suffix = '') {
 
 /** What a node does to a car: 'wall', 'gate' (it opens, after a wait), or undefined. */
 export function obstacleOf(tags) {
+  if (tags.barrier === undefined) return undefined;
   const access = accessOf(tags);
   if (access === 'closed' || tags.locked === 'yes') return 'wall';
-  if (tags.barrier === undefined || OPENINGS.has(tags.barrier)) return undefined;
+  if (OPENINGS.has(tags.barrier)) return undefined;
   return access || GATES.has(tags.barrier) ? 'gate' : 'wall';
 }

@@ -3,7 +3,7 @@
 import FlatQueue from 'flatqueue';
 
 const LANDMARKS = 12;
-const UNREACHED = 2 ** 31 - 1;
+export const UNREACHED = 2 ** 31 - 1;
 
 /** Numbers per state: the cost from each landmark, and minus the cost to it. */
 export const COLUMNS = 2 * LANDMARKS;

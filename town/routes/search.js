@@ -1,11 +1,11 @@
 // A* over the states, guided by landmarks. It finds exactly the cheapest route.
 import FlatQueue from 'flatqueue';
-import { COLUMNS } from './landmarks.js';
+import { COLUMNS, UNREACHED } from './landmarks.js';
 
 /** The cost of entering a pocket that the trip does not end in: a last resort, not a short cut. */
 export const SHORT_CUT_COST = 30 * 60 * 1000;
 
-const UNREACHED = 2 ** 31 - 1;
+const START_MOVES = 10_000;
 
 /**
  * Gives cheapest(starts, ends). Each is [{ state, share }]: a spot that far along a state's arc.
@@ -21,7 +21,8 @@ export function createSearch(graph) {
   const cameBy = new Int32Array(stateCount);
   const reached = new Int32Array(stateCount);
   const goal = new Int32Array(COLUMNS);
-  const queue = new FlatQueue();
+  // A move is queued when its state is settled, and a few of them from the starts too.
+  const queue = new FlatQueue(moveTo.length + START_MOVES, Int32Array);
   let reachedCount = 0;
   let endPocket = 0;
 
@@ -43,8 +44,9 @@ export function createSearch(graph) {
     const row = state * COLUMNS;
     let bound = 0;
     for (let column = 0; column < COLUMNS; column++) {
-      const difference = goal[column] - landmarks[row + column];
-      if (difference > bound) bound = difference;
+      const excess = (goal[column] - landmarks[row + column] - bound) | 0;
+      // Math.max without a branch, which the processor would mispredict.
+      bound = (bound + (excess & ~(excess >> 31))) | 0;
     }
     return bound;
   }

@@ -7,7 +7,7 @@ const STRAIGHT_DEGREES = 35;
 const U_TURN_DEGREES = 150;
 
 const SECONDS = { right: 3, left: 6, u: 20, straight: 0, giveWay: 3, signals: 8, gate: 20 };
-const AVOIDANCE_SECONDS = { u: 60, gate: 120, enteringLocal: 20 };
+const AVOIDANCE_SECONDS = { u: 60, uMidStreet: 600, gate: 120, enteringLocal: 20 };
 
 /** Degrees clockwise from north in which a car sets off along an arc. */
 function bearingOf({ edges }, arc) {
@@ -27,13 +27,15 @@ export function turnKind(network, from, to) {
 }
 
 /** The arcs that a car can physically take at the end of `arc`, before any sign is read. */
-export function exitsAfter({ arcs, edges }, arc) {
+export function exitsAfter({ arcs }, arc) {
+  const { obstacle, exits } = arcs[arc].to;
+  return obstacle === 'wall' ? exits.filter((exit) => exit === reverseOf(arc)) : exits;
+}
+
+function isMidStreet({ arcs, edges }, arc) {
   const { obstacle, degree, exits } = arcs[arc].to;
-  const back = reverseOf(arc);
-  if (obstacle === 'wall') return exits.filter((exit) => exit === back);
-  const streetGoesOn = exits.some((exit) => exit !== back && !edges[edgeOf(exit)].road.isLocal);
-  const canTurnBack = degree > 2 || obstacle === 'gate' || !streetGoesOn;
-  return canTurnBack ? exits : exits.filter((exit) => exit !== back);
+  const goesOn = (exit) => exit !== reverseOf(arc) && !edges[edgeOf(exit)].road.isLocal;
+  return degree === 2 && !obstacle && exits.some(goesOn);
 }
 
 export function priceTurn(network, from, to) {
@@ -44,6 +46,7 @@ export function priceTurn(network, from, to) {
 
   const events = [];
   if (turnsBack || vertex.degree > 2) events.push(turnKind(network, from, to));
+  if (turnsBack && isMidStreet(network, from)) events.push('uMidStreet');
   if (vertex.signals && !signalsFaceAway) events.push('signals');
   else if (vertex.degree > 2 && road.rank < vertex.topRank) events.push('giveWay');
   if (vertex.obstacle === 'gate' && !turnsBack) events.push('gate');
