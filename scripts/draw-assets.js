@@ -1,10 +1,11 @@
 // Renders the SVG sources in app/assets/art/ to the PNGs that the app ships.
 import { readdir, readFile } from 'node:fs/promises';
 import { basename, join } from 'node:path';
-import { fileURLToPath } from 'node:url';
 import { chromium } from '@playwright/test';
+import { ensureBrowser } from './lib/browser.js';
+import { APP } from './lib/paths.js';
 
-const ASSETS = fileURLToPath(new URL('../app/assets', import.meta.url));
+const ASSETS = join(APP, 'assets');
 const MARKER_SIZE = 56;
 const DENSITIES = { '': 1, '@2x': 2, '@3x': 3 };
 
@@ -31,7 +32,7 @@ const drawings = [
 const readArt = (name) => readFile(join(ASSETS, 'art', `${name}.svg`), 'utf8');
 const parts = await readArt('parts');
 
-const browser = await chromium.launch({ executablePath: process.env.CHROME_PATH });
+const browser = await chromium.launch({ executablePath: await ensureBrowser() });
 const page = await browser.newPage();
 for (const [source, target, width, height] of drawings) {
   // A page cannot borrow from another local file, so the shared parts are put beside the drawing.

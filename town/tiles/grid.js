@@ -10,7 +10,7 @@ const TILE_PIXELS = 512;
 export const zoomForPixel = (metres, lat) =>
   Math.round(Math.log2((360 * metresPerDegreeLon(lat)) / (TILE_PIXELS * metres)));
 
-export const tileKey = (z, x, y) => `${z}/${x}/${y}`;
+export const tileKey = ({ z, x, y }) => `${z}/${x}/${y}`;
 
 /** The Web Mercator tile that holds a position. */
 export function tileAt([lon, lat], z) {
@@ -18,8 +18,26 @@ export function tileAt([lon, lat], z) {
   return { x: Math.floor((lon / 360 + 0.5) * 2 ** z), y: Math.floor(y * 2 ** z) };
 }
 
-export function* tilesOver([west, south, east, north], z) {
-  const [first, last] = [tileAt([west, north], z), tileAt([east, south], z)];
+const cornerTiles = ([west, south, east, north], z) => [
+  tileAt([west, north], z),
+  tileAt([east, south], z),
+];
+
+export const tilesOver = (bbox, z) => tilesBetween(...cornerTiles(bbox, z), z);
+
+/** A test of whether a tile of zoom `z` has any of the bbox in it. */
+export function touchedBy(bbox, z) {
+  const [first, last] = cornerTiles(bbox, z);
+  return ({ x, y }) => x >= first.x && x <= last.x && y >= first.y && y <= last.y;
+}
+
+export function tilesInside(tile, z) {
+  const side = 2 ** (z - tile.z);
+  const [x, y] = [tile.x * side, tile.y * side];
+  return tilesBetween({ x, y }, { x: x + side - 1, y: y + side - 1 }, z);
+}
+
+function* tilesBetween(first, last, z) {
   for (let x = first.x; x <= last.x; x++) {
     for (let y = first.y; y <= last.y; y++) yield { z, x, y };
   }

@@ -7,8 +7,8 @@ export async function buildTiles(extract, { bbox }) {
   const spans = new Map();
   const chunks = [];
   let end = 0;
-  for (const { z, x, y, bytes } of cutTiles(drawFeatures(extract), bbox)) {
-    spans.set(tileKey(z, x, y), [end, (end += bytes.length)]);
+  for (const { bytes, ...tile } of cutTiles(drawFeatures(extract), bbox)) {
+    spans.set(tileKey(tile), [end, (end += bytes.length)]);
     chunks.push(bytes);
   }
   return { spans, bytes: Buffer.concat(chunks) };
@@ -18,7 +18,7 @@ export function openTiles({ spans, bytes }) {
   return {
     /** A gzipped Mapbox Vector Tile, or null where there is nothing to draw. */
     tile(z, x, y) {
-      const span = spans.get(tileKey(z, x, y));
+      const span = spans.get(tileKey({ z, x, y }));
       return span ? bytes.subarray(...span) : null;
     },
   };

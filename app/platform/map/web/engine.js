@@ -6,6 +6,7 @@ import { createCar, createMarkerSet } from './markers';
 import { createStyle } from './style';
 
 const MAX_PIXEL_RATIO = 2;
+const TILE_RETRY_MS = 5000;
 // Tags the events of our own moves. The rider's carry no sure sign: a wheel's has no source event.
 const OURS = { isOurs: true };
 
@@ -40,8 +41,10 @@ function createMap(container, town) {
   });
   map.touchZoomRotate.disableRotation();
   map.keyboard.disableRotation();
-  // A tile that fails to load leaves plain ground. Unheard, each would be logged as an error.
-  map.on('error', () => {});
+  // A tile that fails leaves plain ground. MapLibre would not ask again when the signal is back.
+  map.on('error', ({ tile }) => {
+    if (tile) setTimeout(() => map.refreshTiles('town', [tile.tileID.canonical]), TILE_RETRY_MS);
+  });
   // All that we need of MapLibre's style sheet.
   map.getCanvas().style.cssText +=
     'display:block;touch-action:none;cursor:grab;outline-offset:-2px';

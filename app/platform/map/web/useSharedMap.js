@@ -22,8 +22,9 @@ async function load(town) {
     const { createEngine } = await import('./engine');
     engine = await createEngine(town);
     handOver();
-  } catch {
+  } catch (error) {
     // No WebGL, or no network for the chunk: the ground stays plain, and the next screen tries again.
+    console.warn('The map cannot be shown.', error);
   }
   loading = false;
 }
