@@ -1,0 +1,126 @@
+// Pairs a query's tokens with the words of one name, in any order.
+import { hasRole } from '../text/lexicon.js';
+import { ROLE } from '../text/names.js';
+import { COST } from './costs.js';
+
+const MAX_WORDS = 64;
+const SKIP_COST = {
+  [ROLE.key]: COST.skippedKey,
+  [ROLE.leading]: COST.skippedLeading,
+  [ROLE.qualifier]: COST.skippedQualifier,
+};
+
+// Reused between calls: for each word of the name, its token's index (or -1) and the cost.
+const tokenAt = new Int8Array(MAX_WORDS);
+const costAt = new Float64Array(MAX_WORDS);
+
+/** Takes the cheapest pair again and again. Gives the mask of the tokens used. */
+function pairUp({ words, roles }, tokens, available, parse) {
+  tokenAt.fill(-1, 0, words.length);
+  let free = available;
+  while (free) {
+    let bestRank = Infinity;
+    let bestCost = 0;
+    let bestToken = -1;
+    let bestWord = -1;
+    for (let t = 0; free >> t; t++) {
+      if (!(free & (1 << t))) continue;
+      const token = tokens[t];
+      for (let w = 0; w < words.length; w++) {
+        if (tokenAt[w] >= 0) continue;
+        let cost = token.matches.get(words[w]);
+        if (cost === undefined) continue;
+        if (roles[w] === ROLE.type) cost *= COST.shareOnType;
+        // A letter takes only what whole words have left, and noise only what it fits well.
+        const isWeak = !token.isAnchor && !token.isNumber;
+        if (isWeak && cost > token.stray + (SKIP_COST[roles[w]] ?? 0)) continue;
+        let rank = cost;
+        if (token.isNumber) rank += Math.abs(t - parse.start) <= 1 ? 0.01 : 0;
+        else if (token.text.length === 1 && cost > 0) rank += 2;
+        else if (token.isBackground) rank += 0.01;
+        if (rank < bestRank) {
+          bestRank = rank;
+          bestCost = cost;
+          bestToken = t;
+          bestWord = w;
+        }
+      }
+    }
+    if (bestToken < 0) break;
+    tokenAt[bestWord] = bestToken;
+    costAt[bestWord] = bestCost;
+    free &= ~(1 << bestToken);
+  }
+  return available & ~free;
+}
+
+/** A bare number is part of a street's name only where the name has it: «2 Береговая». */
+function numberCost({ roles }, w, tokens, parse) {
+  const t = tokenAt[w];
+  if (tokens[t].isOrdinal || tokens[t].ending) return 0;
+  const key = roles.indexOf(ROLE.key);
+  const keyToken = tokenAt[key];
+  if (keyToken < 0) return COST.bareOrdinal;
+  const isSplitByHouse = parse.start >= 0 && t < parse.start !== keyToken < parse.start;
+  const isMisplaced = w < key !== t < keyToken || hasRole(tokens[t - 1], 'house');
+  return isMisplaced || isSplitByHouse ? COST.misplacedNumber : COST.bareOrdinal;
+}
+
+function streetCost(name, tokens, parse) {
+  const { words, roles } = name;
+  let cost = 0;
+  let isVerbatim = true;
+  let isNamed = false;
+  let previous = -1;
+  for (let w = 0; w < words.length; w++) {
+    const t = tokenAt[w];
+    if (t < 0) {
+      cost += SKIP_COST[roles[w]] ?? 0;
+      isVerbatim = false;
+      continue;
+    }
+    cost += costAt[w] + (tokens[t].isNumber ? numberCost(name, w, tokens, parse) : 0);
+    isNamed ||= tokens[t].isAnchor || (roles[w] === ROLE.key && costAt[w] <= COST.transliterated);
+    isVerbatim &&= costAt[w] <= COST.transliterated;
+    if (t < previous) cost += COST.outOfOrder / 4;
+    previous = t;
+  }
+  if (!isNamed) return Infinity;
+  return cost + (isVerbatim && roles.includes(ROLE.type) ? COST.verbatim : 0);
+}
+
+function placeCost({ words, roles, ownCount }, tokens) {
+  let cost = 0;
+  let skipped = 0;
+  let isNamed = false;
+  let isOfKind = false;
+  for (let w = 0; w < words.length; w++) {
+    const t = tokenAt[w];
+    if (t < 0) {
+      if (w < ownCount && roles[w] !== ROLE.minor) skipped += roles[w] === ROLE.kind ? 0.3 : 1;
+      continue;
+    }
+    cost += costAt[w] + (w < ownCount ? 0 : COST.outOfOrder);
+    isNamed ||= roles[w] === ROLE.part;
+    isOfKind ||= roles[w] === ROLE.kind;
+    if (roles[w] === ROLE.part && tokens[t].isBackground && w > 0) cost += COST.outOfOrder;
+  }
+  if (isNamed) return cost + Math.min(skipped * COST.skippedPart, COST.skippedPartsAtMost);
+  return isOfKind ? cost + COST.kindOnly : Infinity;
+}
+
+/** { cost, used, isSure } for the name and the tokens of the mask `available`, or null. */
+export function matchName(entry, name, tokens, available, parse) {
+  const used = pairUp(name, tokens, available, parse);
+  if (used === 0) return null;
+  const isPlace = entry.kind === 'place';
+  const cost = isPlace ? placeCost(name, tokens) : streetCost(name, tokens, parse);
+  if (cost === Infinity) return null;
+  const key = name.roles.indexOf(ROLE.key);
+  const isSure = isPlace
+    ? cost < COST.slip
+    : tokenAt[key] >= 0 && costAt[key] < COST.typo + COST.unfinished;
+  const typeWord = name.roles.indexOf(ROLE.type);
+  const hasType = typeWord < 0 ? entry.kind === 'street' : tokenAt[typeWord] >= 0;
+  return { cost: cost + (name.isMain ? 0 : COST.otherName), used, isSure, hasType };
+}
