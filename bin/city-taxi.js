@@ -29,7 +29,7 @@ program
   .command('import')
   .description('build the town in DATA_DIR from an OpenStreetMap extract')
   .argument('<file>', 'the extract (.osm.pbf or .osm)')
-  .requiredOption('--name <name>', "the town's name")
+  .option('--name <name>', "the town's name; leave it out to list the extract's boundaries")
   .option('--area <file>', AREA_HELP)
   .action(lazily('import'));
 
