@@ -45,6 +45,7 @@ export default defineConfig([
   globalIgnores(['dist', 'app/dist', 'app/.expo', 'app/public/maplibre', 'app/android', 'app/ios']),
   js.configs.recommended,
   { ignores: ['app/**', 'rules/**'], languageOptions: { globals: globals.node } },
+  { files: ['app/*.config.js'], languageOptions: { globals: globals.node } },
   { files: ['e2e/**', 'bench/**'], languageOptions: { globals: globals.browser } },
   {
     files: ['app/**/*.js'],

@@ -27,6 +27,7 @@ export const fonts = { medium: 'Inter_500Medium', bold: 'Inter_700Bold' };
 export const typeScale = {
   caption: { fontFamily: fonts.medium, fontSize: 12, lineHeight: 16 },
   body: { fontFamily: fonts.medium, fontSize: 14, lineHeight: 20 },
+  strong: { fontFamily: fonts.bold, fontSize: 14, lineHeight: 20 },
   item: { fontFamily: fonts.medium, fontSize: 16, lineHeight: 22 },
   button: { fontFamily: fonts.bold, fontSize: 16, lineHeight: 22 },
   section: { fontFamily: fonts.bold, fontSize: 18, lineHeight: 24 },

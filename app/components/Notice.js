@@ -1,0 +1,47 @@
+import { StyleSheet, View } from 'react-native';
+
+import { colors, radii, space } from '../constants/theme';
+import AppText from './AppText';
+import Touch from './Touch';
+
+const STRIPES = { info: colors.accent, success: colors.success, danger: colors.danger };
+
+/** `tone` is info, success or danger. `actions` are `{title, onPress}`; falsy ones are left out. */
+export default function Notice({ text, tone = 'info', actions = [], style }) {
+  const offered = actions.filter(Boolean);
+  return (
+    <View style={[styles.notice, { borderLeftColor: STRIPES[tone] }, style]}>
+      <AppText role="alert" aria-live="polite" style={styles.text}>
+        {text}
+      </AppText>
+      {offered.length > 0 && (
+        <View style={styles.actions}>
+          {offered.map(({ title, onPress }) => (
+            <Touch key={title} onPress={onPress} style={styles.action}>
+              <AppText variant="strong" tone="accent">
+                {title}
+              </AppText>
+            </Touch>
+          ))}
+        </View>
+      )}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  notice: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    columnGap: space.m,
+    paddingHorizontal: space.m,
+    borderRadius: radii.control,
+    borderLeftWidth: 4,
+    backgroundColor: colors.banner,
+  },
+  // One short action sits beside the text; longer ones wrap beneath it.
+  text: { flexGrow: 1, flexShrink: 1, flexBasis: 170, paddingVertical: space.s },
+  actions: { flexDirection: 'row', flexWrap: 'wrap', flexShrink: 1, columnGap: space.gutter },
+  action: { justifyContent: 'center' },
+});

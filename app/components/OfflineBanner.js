@@ -1,0 +1,14 @@
+import { t } from '../constants/i18n';
+import Notice from './Notice';
+
+/** `detail` says what the outage means on this screen. */
+export default function OfflineBanner({ detail, onCall, style }) {
+  return (
+    <Notice
+      tone="danger"
+      text={[t('common.offline'), detail].filter(Boolean).join(' ')}
+      actions={[onCall && { title: t('common.callDispatcher'), onPress: onCall }]}
+      style={style}
+    />
+  );
+}

@@ -1,0 +1,7 @@
+export function onNetworkChange(listener) {
+  const subscription = new AbortController();
+  for (const event of ['online', 'offline']) {
+    window.addEventListener(event, () => listener(), { signal: subscription.signal });
+  }
+  return () => subscription.abort();
+}

@@ -1,0 +1,50 @@
+import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import Icon from '../../components/Icon';
+import { t } from '../../constants/i18n';
+import { colors, fonts } from '../../constants/theme';
+import MapHome from '../ride/MapHome';
+
+const Tabs = createBottomTabNavigator();
+
+const BAR_HEIGHT = 56;
+
+const TABS = [{ name: 'Map', icon: 'map', component: MapHome }];
+
+export default function HomeTabs() {
+  const { bottom } = useSafeAreaInsets();
+  return (
+    <Tabs.Navigator
+      screenOptions={{
+        headerShown: false,
+        tabBarActiveTintColor: colors.accent,
+        tabBarInactiveTintColor: colors.secondary,
+        tabBarLabelPosition: 'below-icon',
+        tabBarLabelStyle: { fontFamily: fonts.medium, fontSize: 12, lineHeight: 16 },
+        tabBarStyle: {
+          height: BAR_HEIGHT + bottom,
+          borderTopColor: colors.hairline,
+          backgroundColor: colors.card,
+        },
+      }}
+    >
+      {TABS.map(({ name, icon, component }) => (
+        <Tabs.Screen
+          key={name}
+          name={name}
+          component={component}
+          options={{
+            title: t(`tabs.${name}`),
+            tabBarIcon: ({ focused }) => (
+              <Icon
+                name={focused ? icon : `${icon}-outline`}
+                tone={focused ? 'accent' : 'secondary'}
+              />
+            ),
+          }}
+        />
+      ))}
+    </Tabs.Navigator>
+  );
+}

@@ -1,0 +1,24 @@
+import { create } from 'zustand';
+
+/** Online means that our own API answers. */
+export const useConnectionStore = create(() => ({ isOnline: true }));
+
+let clockOffsetMs = 0;
+let lastAnswerAt = null;
+
+/** The server's time, so that a phone with a wrong clock still counts down truly. */
+export const serverNow = () => Date.now() + clockOffsetMs;
+
+export const lastHeardAt = () => lastAnswerAt;
+
+export function noteAnswer(serverTime) {
+  if (serverTime) clockOffsetMs = serverTime - Date.now();
+  lastAnswerAt = Date.now();
+  if (!useConnectionStore.getState().isOnline) useConnectionStore.setState({ isOnline: true });
+}
+
+export function noteSilence() {
+  if (useConnectionStore.getState().isOnline) useConnectionStore.setState({ isOnline: false });
+}
+
+export const useIsOnline = () => useConnectionStore((connection) => connection.isOnline);
