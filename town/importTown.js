@@ -5,6 +5,7 @@ import { findCenter } from './area/center.js';
 import { bboxOf, polygonsAreaM2 } from './geo.js';
 import { readExtract } from './osm/readExtract.js';
 import { buildRoutes } from './routes/buildRoutes.js';
+import { openRoutes } from './routes/openRoutes.js';
 import { saveTown, townFile } from './store.js';
 import { buildTiles } from './tiles/index.js';
 import { TownError } from './TownError.js';
@@ -25,6 +26,11 @@ export async function importTown({ file, name, areaFile, dataDir, onProgress = (
 
   onProgress('Building the road network');
   const routes = buildRoutes(extract, outline);
+  if (!openRoutes(routes, outline).route([center, center])) {
+    throw new TownError(
+      "The extract's road network does not reach the middle of the service area. Try a wider extract.",
+    );
+  }
   onProgress('Indexing addresses');
   const addresses = await buildAddresses(extract, outline);
   onProgress('Drawing the map');

@@ -11,10 +11,10 @@ import { at, positionAt, spotOf, square, TOWN_NAME } from './testing/sketch.js';
 
 const STREET_NAME = 'улица Мира';
 
-async function saveTownMap({ hasRoads = true } = {}) {
+async function saveTownMap(roadLine = '-2000,0 0,0 2000,0') {
   const sketch = sketchRoads();
   sketch.boundary(3000);
-  if (hasRoads) sketch.road('-2000,0 0,0 2000,0', { name: STREET_NAME });
+  if (roadLine) sketch.road(roadLine, { name: STREET_NAME });
   [-1900, 1100, 1150, 1200].forEach((x, index) => {
     const address = { 'addr:street': STREET_NAME, 'addr:housenumber': index + 1 };
     sketch.box([x, 30], 10, { building: 'yes', ...address });
@@ -72,7 +72,8 @@ describe('the old town stays whole after', async () => {
   const swapped = areaAround([0, 0], 3000, (position) => position.toReversed());
   for (const [what, [options, message]] of Object.entries({
     'a broken extract': [{ file: fileWith('<osm><node') }, /cut short/],
-    'an extract with no roads': [{ file: await saveTownMap({ hasRoads: false }) }, /road network/],
+    'an extract with no roads': [{ file: await saveTownMap(null) }, /no road network/],
+    'roads far from the houses': [{ file: await saveTownMap('0,9000 90,9000') }, /not reach/],
     'a wrong name': [{ name: 'Тверь' }, /no boundary named/],
     'an area with no name': [{ name: ' ', areaFile: areaAround([0, 0], 500) }, /--name/],
     'a missing area file': [{ areaFile: join(scratchFolder(), 'none') }, /no such file/],

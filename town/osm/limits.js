@@ -2,7 +2,7 @@ import { TownError } from '../TownError.js';
 
 const MEGABYTE = 1024 * 1024;
 
-export const MAX_MEGABYTES = { pbf: 40, xml: 1000 };
+export const MAX_MEGABYTES = { pbf: 60, xml: 1000 };
 export const MAX_NODES = 6_000_000;
 
 const CLIP_ADVICE =

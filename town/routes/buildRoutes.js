@@ -14,18 +14,16 @@ export function buildRoutes(extract, { area, bbox }) {
   const restrictions = findRestrictions(extract, network);
   const allStates = buildStates(network, restrictions);
   const states = keepStates(allStates, largestComponent(network, allStates));
+  if (states.length === 0) {
+    throw new TownError(
+      'The extract has no road network that a car can drive. Export it with roads.',
+    );
+  }
 
   const usableEdges = [...new Set(states.map(({ arc }) => edgeOf(arc)))];
   const townEdges = usableEdges.filter((edge) =>
     network.edges[edge].positions.some((position) => isInTown(toPoint(position))),
   );
-  if (townEdges.length === 0) {
-    throw new TownError(
-      "The extract's road network does not reach the service area. " +
-        'Check that the extract covers the town and includes its roads.',
-    );
-  }
-
   const graph = packGraph(network, states);
   const candidates = landmarkCandidates(graph, new Set(townEdges));
   const metres = usableEdges.reduce((sum, edge) => sum + network.edges[edge].metres.at(-1), 0);
@@ -63,9 +61,10 @@ function packGraph(network, states) {
 
 // Landmarks help most on the through streets at the rim of where people ride.
 function landmarkCandidates({ stateArc, statePocket }, townEdges) {
-  const inTown = [...stateArc.keys()].filter((state) => townEdges.has(edgeOf(stateArc[state])));
+  const all = [...stateArc.keys()];
+  const inTown = all.filter((state) => townEdges.has(edgeOf(stateArc[state])));
   const onStreets = inTown.filter((state) => statePocket[state] === 0);
-  return onStreets.length > 0 ? onStreets : inTown;
+  return [onStreets, inTown, all].find((states) => states.length > 0);
 }
 
 /** Every edge's points in metres from `origin`, and an index of the usable edges' segments. */

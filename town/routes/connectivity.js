@@ -1,6 +1,8 @@
 // Which states can be driven between, and which lie off the through streets.
 import { edgeOf } from './network.js';
 
+const MEDIAN_GAP_M = 30;
+
 /** The longest stretch of road, among the `isAllowed` states, in which each reaches all others. */
 export function largestComponent(network, states, isAllowed = () => true) {
   const metresOf = (state) => network.edges[edgeOf(states[state].arc)].metres.at(-1);
@@ -59,12 +61,19 @@ export function keepStates(states, kept) {
   }));
 }
 
+// A gap in a dual carriageway's median is often tagged as a service road, but it is no yard.
+function isThroughRoad({ arcs, edges }, arc) {
+  const { road, metres } = edges[edgeOf(arc)];
+  const joinsStreets = arcs[arc].from.topRank > 0 && arcs[arc].to.topRank > 0;
+  return !road.isLocal || (road.isPlainService && joinsStreets && metres.at(-1) <= MEDIAN_GAP_M);
+}
+
 /**
  * Numbers each state's pocket: a connected patch of yards and other local roads, with any street
  * that can be reached only through them. The through streets are pocket 0.
  */
 export function findPockets(network, states) {
-  const isStreet = (state) => !network.edges[edgeOf(states[state].arc)].road.isLocal;
+  const isStreet = (state) => isThroughRoad(network, states[state].arc);
   const through = new Set(largestComponent(network, states, isStreet));
   const throughVertices = new Set([...through].map((state) => network.arcs[states[state].arc].to));
 

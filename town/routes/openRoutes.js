@@ -12,15 +12,11 @@ export function openRoutes({ graph, shapes }, { area }) {
   const { snap, trace } = openShapes(shapes);
   const cheapest = createSearch(graph);
 
-  function isWithinReach(point, gapM) {
-    if (gapM <= REACH_M.country) return true;
-    return gapM <= REACH_M.town && polygonsContain(area.coordinates, point);
-  }
-
   /** Where a car stands for a point, and each way that it may face there. */
   function locate(point) {
-    const spot = snap(point);
-    if (!spot || !isWithinReach(point, spot.gapM)) return null;
+    const spot = snap(point, REACH_M.town);
+    if (!spot) return null;
+    if (spot.gapM > REACH_M.country && !polygonsContain(area.coordinates, point)) return null;
     const stands = [];
     for (const { edge, share } of spot.places) {
       for (let state = firstState[2 * edge]; state < firstState[2 * edge + 2]; state++) {

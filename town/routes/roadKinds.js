@@ -50,7 +50,7 @@ const NOT_FOR_CARS = Object.entries({
 });
 
 /**
- * { rank, isLocal, reluctance, forward, backward }, or null for a way that a taxi cannot drive.
+ * { rank, isLocal, isPlainService, reluctance, forward, backward }, or null if closed to a taxi.
  * A direction is its speeds, { town, country }, or null if closed. `reluctance` is how many
  * seconds on a street a driver would spend to avoid one second here.
  */
@@ -69,7 +69,9 @@ export function describeRoad(tags) {
 
   const isLocal = kind.isLocal || access === 'local' || tags.living_street === 'yes';
   const reluctance = kind.reluctance ?? (isLocal ? LOCAL_RELUCTANCE : 1);
-  return { rank: kind.rank, isLocal, reluctance, forward, backward };
+  const isPlainService =
+    tags.highway === 'service' && !tags.service && !tags.living_street && access !== 'local';
+  return { rank: kind.rank, isLocal, isPlainService, reluctance, forward, backward };
 }
 
 function onewayOf(tags) {

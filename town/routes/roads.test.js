@@ -123,6 +123,13 @@ describe('yards', () => {
     assertAbout((await town.open())('50,0 100,150').distanceM, 4000);
   });
 
+  test('do not include a gap in a median', async () => {
+    const town = sketchRoads();
+    town.road('0,0 100,0 2000,0 2000,20 100,20 0,20 0,0', { oneway: 'yes' });
+    town.road('100,0 100,20', { highway: 'service' });
+    assertAbout((await town.open())('50,0 50,20').distanceM, 120);
+  });
+
   test('are crossed to a street that has no other way in', async () => {
     const town = sketchYard();
     town.road('0,0 -100,0', { highway: 'service' });

@@ -30,17 +30,19 @@ export function openShapes(shapes) {
       .map((segment) => footOn(segment, x, y));
 
   /**
-   * The nearest spot on a usable road: { gapM, latLon, places: [{ edge, share }] }, where `share`
-   * (0…1) is how far along the edge it lies. A junction is a place on each of its edges.
+   * The nearest spot on a usable road, or null if none is within reach:
+   * { gapM, latLon, places: [{ edge, share }] }, where `share` (0…1) is how far along the edge
+   * it lies. A junction is a place on each of its edges.
    */
-  function snap({ lat, lon }) {
+  function snap({ lat, lon }, reachM) {
     const x = projection.x(lon);
     const y = projection.y(lat);
-    const [guess] = index.neighbors(x, y, 1);
+    const [guess] = index.neighbors(x, y, 1, reachM);
     if (guess === undefined) return null;
     // The index knows only boxes, and the nearest box need not hold the nearest segment.
     let nearest = footOn(guess, x, y);
     for (const foot of feetAround(x, y, nearest.gap)) if (foot.gap < nearest.gap) nearest = foot;
+    if (nearest.gap > reachM) return null;
     const places = feetAround(nearest.x, nearest.y, SAME_SPOT_M).filter(
       ({ gap }) => gap <= SAME_SPOT_M,
     );
