@@ -1,4 +1,5 @@
 import { bboxCenter, createProjection, distanceM, polygonsAreaM2 } from '../../geo.js';
+import { joinDetail } from '../place.js';
 import { indexShapes, outlineOf, packShapes } from '../shapes.js';
 import { soundOf } from '../text/sound.js';
 import { Catalogue } from './Catalogue.js';
@@ -11,7 +12,14 @@ import { addStreets } from './streets.js';
 const TWINS_APART_M = 150;
 const LANDMARK_STREET_M = 600;
 
-/** Where the settlement does not tell twins apart, the nearest other street does. */
+function sideOf(point, other) {
+  const isMoreNorthSouth =
+    distanceM(point, { ...point, lat: other.lat }) > distanceM(point, { ...point, lon: other.lon });
+  if (isMoreNorthSouth) return point.lat > other.lat ? 'севернее' : 'южнее';
+  return point.lon > other.lon ? 'восточнее' : 'западнее';
+}
+
+/** Where the settlement does not tell twins apart, the nearest other street or the compass does. */
 function tellTwinsApart(spots, roadsAround) {
   const groups = new Map();
   for (const spot of spots) {
@@ -25,9 +33,12 @@ function tellTwinsApart(spots, roadsAround) {
       const road = roadsAround(twin, LANDMARK_STREET_M).find(
         ({ item }) => !said.includes(item.names[0]),
       );
-      if (road)
-        twin.detail = [twin.detail, `рядом ${road.item.names[0]}`].filter(Boolean).join(' · ');
+      if (road) twin.detail = joinDetail(twin.detail, `рядом ${road.item.names[0]}`);
     }
+    const [first, second] = twins;
+    if (twins.length > 2 || first.detail !== second.detail) continue;
+    first.detail = joinDetail(first.detail, sideOf(first, second));
+    second.detail = joinDetail(second.detail, sideOf(second, first));
   }
 }
 

@@ -1,5 +1,5 @@
 // Picks out of an extract what addresses are made of, inside the town's bounding box.
-import { bboxCenter, bboxContains, bboxOf, polygonsContain } from '../../geo.js';
+import { bboxCenter, bboxContains, bboxOf, polygonsContain, toPoint } from '../../geo.js';
 import { kindOf } from './placeKinds.js';
 
 const SETTLEMENTS = /^(city|town|village|hamlet|isolated_dwelling|allotments)$/;
@@ -24,8 +24,6 @@ const OTHER_ADDRESSES = [2, 3].flatMap((n) => [
   [`addr${n}:street`, `addr${n}:housenumber`],
 ]);
 
-export const pointAt = ([lon, lat]) => ({ lat, lon });
-
 const tidy = (text) => text?.replace(/\s+/g, ' ').trim() || null;
 
 const namesOf = (tags) => [
@@ -42,7 +40,7 @@ function middleOf(polygons) {
   const middle = bboxCenter(bboxOf(ring));
   if (polygonsContain(polygons, middle)) return middle;
   const offset = ([lon, lat]) => Math.hypot((lon - middle.lon) / 2, lat - middle.lat);
-  return pointAt(ring.reduce((best, corner) => (offset(corner) < offset(best) ? corner : best)));
+  return toPoint(ring.reduce((best, corner) => (offset(corner) < offset(best) ? corner : best)));
 }
 
 function shapeOf(extract, element) {
@@ -51,7 +49,7 @@ function shapeOf(extract, element) {
   const polygons = extract.polygons(element, { closeGaps: true });
   if (polygons) return { point: middleOf(polygons), polygons };
   const line = element.type === 'way' && extract.lines(element)[0];
-  return line ? { point: pointAt(line[line.length >> 1]), polygons: null } : null;
+  return line ? { point: toPoint(line[line.length >> 1]), polygons: null } : null;
 }
 
 function streetsFromRelations(extract) {
@@ -79,7 +77,8 @@ function addressOf(tags, relatedStreet) {
 }
 
 const isStreet = ({ type, tags }) =>
-  tags.place === 'square' || (type === 'way' && tags.highway && !NOT_STREETS.test(tags.highway));
+  tags.place === 'square' ||
+  (type === 'way' && tags.highway && !tags.public_transport && !NOT_STREETS.test(tags.highway));
 
 const isArea = ({ type, tags }) => type !== 'relation' || tags.type === 'multipolygon';
 
@@ -99,7 +98,7 @@ export function collectFeatures(extract, bbox) {
     const shape = tags.highway ? null : shapeOf(extract, element);
     const lines = shape ? [[[shape.point.lon, shape.point.lat]]] : extract.lines(element);
     for (const line of lines) {
-      if (!line.some((position) => bboxContains(bbox, pointAt(position)))) continue;
+      if (!line.some((position) => bboxContains(bbox, toPoint(position)))) continue;
       const isBridge = Boolean(tags.bridge) && tags.bridge !== 'no';
       found.roads.push({ names, line, isBridge, polygons: shape?.polygons ?? null });
     }

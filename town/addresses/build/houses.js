@@ -1,6 +1,7 @@
 // Turns addressed features into houses. Besides a spot's fields a house has `key` and `base` (its
 // number as houseNumber.js has it) and, where the data numbers them, `entrances`.
 import { distanceM } from '../../geo.js';
+import { joinDetail } from '../place.js';
 import { indexShapes, outlineOf } from '../shapes.js';
 import { baseOf, houseKeyOf } from '../text/houseNumber.js';
 
@@ -76,9 +77,7 @@ export function addHouses(catalogue, features, localities, projection) {
     const house = addHouse(street, key, { ...spot, label, isAlias: false });
     for (const corner of address.corners) {
       const cornerLabel = corner.number ? `${corner.street}, ${corner.number}` : label;
-      const detail = [spot.detail, corner.number ? label : `угол: ${corner.street}`]
-        .filter(Boolean)
-        .join(' · ');
+      const detail = joinDetail(spot.detail, corner.number ? label : `угол: ${corner.street}`);
       for (const cornerKey of cornerKeys(key, corner)) {
         addHouse(corner.street, cornerKey, { ...spot, detail, label: cornerLabel, isAlias: true });
       }

@@ -4,7 +4,7 @@ import { indexShapes, outlineOf } from '../shapes.js';
 
 const DISTRICT_REACH_M = 1500;
 const SETTLEMENT_REACH_M = 3000;
-const PRIORS = { town: 0.1, settlement: 0.12, district: 0.14 };
+const PRIORS = { town: 0.1, settlement: 0.14, district: 0.18 };
 
 export function addLocalities(catalogue, localities, town, projection) {
   const townEntry = catalogue.street([town.name], 'settlement');

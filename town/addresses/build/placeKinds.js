@@ -8,7 +8,7 @@ building=train_station railway=station | ж/д станция | 4 | вокзал
 railway=halt | ж/д платформа | 2 | платформа станция + жд
 amenity=bus_station | автовокзал | 5 | автовокзал автостанция + автобусный вокзал станция bus
 amenity=ferry_terminal | причал | 3 | причал пристань + речной вокзал
-amenity=hospital healthcare=hospital | больница | 4 | больница госпиталь горбольница
+amenity=hospital healthcare=hospital | больница | 4 | больница госпиталь
 amenity=clinic,doctors | поликлиника | 3 | поликлиника клиника медцентр clinic + медицинский центр
 amenity=dentist | стоматология | 2 | стоматология стоматолог dentist + зубной
 amenity=pharmacy | аптека | 2 | аптека pharmacy

@@ -1,5 +1,6 @@
 // Adds named places, each with its kind and address as `detail`.
 import { distanceM } from '../../geo.js';
+import { joinDetail } from '../place.js';
 import { fameOf } from './placeKinds.js';
 
 const SAME_PLACE_M = { usual: 60, spreadOut: 300 };
@@ -31,11 +32,12 @@ export function addPlaces(catalogue, places, localities, { housesAround, roadsAr
       const roads = roadsAround(point, NEAR_STREET_M).map(({ item }) => item.names[0]);
       const streets = [...new Set([house?.street, ...roads].filter(Boolean))].slice(0, 2);
       spot = localities.locate(point, house?.settlement);
-      spot.label = names[0];
+      spot.label =
+        names[0] === localities.townName ? `${capitalised(kind.title)} ${names[0]}` : names[0];
       spot.key = house?.key ?? null;
       spot.within.push(...streets.map((street) => catalogue.street([street]).id));
       const address = [spot.settlement, house?.label ?? streets[0]].filter(Boolean).join(', ');
-      spot.detail = [capitalised(kind.title), address || spot.detail].filter(Boolean).join(' · ');
+      spot.detail = joinDetail(capitalised(kind.title), address || spot.detail);
       entry.spots.push(spot);
     }
     if (isNamed) outlines.push({ spot, point, polygons, isBuilding: place.isBuilding });

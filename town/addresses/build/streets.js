@@ -1,7 +1,6 @@
 // Gives each street its spots: one for every separate stretch that bears the name.
-import { bboxContains, distanceM } from '../../geo.js';
+import { bboxContains, distanceM, toPoint } from '../../geo.js';
 import { ROLE } from '../text/names.js';
-import { pointAt } from './features.js';
 
 const CELL_M = 400;
 const SAME_SETTLEMENT_M = 2000;
@@ -48,7 +47,7 @@ const nearestTo = (target, points) =>
 
 /** A road's points, with more between them where it runs straight for long. */
 function pointsAlong({ line, names }) {
-  const points = line.map(pointAt);
+  const points = line.map(toPoint);
   return points.flatMap((to, index) => {
     const from = points[index - 1] ?? to;
     const steps = Math.max(1, Math.ceil(distanceM(from, to) / (CELL_M / 4)));

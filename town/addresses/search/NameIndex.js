@@ -42,7 +42,7 @@ export class NameIndex {
       if (token.isBackground && !token.isAnchor) continue;
       if (
         !token.isAnchor &&
-        (token.isNumber || token.stray < COST.strayMarker || token.text.length === 1)
+        (token.isNumber || token.text.length <= (token.stray < COST.strayMarker ? 3 : 1))
       )
         continue;
       for (const [id, cost] of token.matches) {
@@ -94,7 +94,7 @@ export class NameIndex {
           // Forms put «ул.» before anything: «ул. Рижский проспект».
           if (match.hasType && plainStreet >= 0 && left & (1 << plainStreet)) {
             left &= ~(1 << plainStreet);
-            cost += COST.strayMarker;
+            cost += COST.strayName;
           }
           if (parse.key && !isBesideNumber(tokens, parse, match.used))
             cost += COST.numberAwayFromName;

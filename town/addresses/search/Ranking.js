@@ -49,7 +49,7 @@ export class Ranking {
         const context = left && matchName(entry, name, query.tokens, left, parse);
         if (!context || context.cost >= strayCostOf(query.tokens, parse, context.used)) continue;
         left &= ~context.used;
-        cost += Math.max(0, context.cost);
+        cost += COST.surroundings + Math.max(0, context.cost);
         isLocated = true;
       }
     }
@@ -96,14 +96,6 @@ export class Ranking {
     }
   }
 
-  /** The houses that go after the best result, and how far behind it. */
-  #housesAfter({ match: { entry, parse }, spot, kind }) {
-    const houses = entry.houses.filter((house) => house.within[0] === spot.within[0]);
-    if (!parse.key) return [houses.filter(({ isAlias }) => !isAlias), COST.houseOfStreet];
-    if (kind === 'house') return [housesContinuing(houses, parse.key), COST.longerNumber];
-    return [housesNearest(houses, parse.key).slice(0, NEAREST_NUMBERS), COST.nearbyNumber];
-  }
-
   #sorted() {
     const metres = ({ spot }) => distanceM(spot, this.#near);
     return [...this.#results.values()]
@@ -113,23 +105,59 @@ export class Ranking {
       );
   }
 
+  #offerAfter({ match, cost }, houses, behind) {
+    const keys = new Set();
+    for (const house of houses) {
+      if (keys.has(house.key)) continue;
+      keys.add(house.key);
+      this.#offer(match, house, 'house', cost + behind + keys.size * 2 * SAME_COST);
+      if (keys.size === this.#limit) return;
+    }
+  }
+
   list() {
-    const [best] = this.#sorted();
+    const [best, second] = this.#sorted();
     if (!best) return [];
-    const [houses, behind] = this.#housesAfter(best);
-    houses.slice(0, this.#limit).forEach((house, order) => {
-      this.#offer(best.match, house, 'house', best.cost + behind + order * 2 * SAME_COST);
-    });
+    // A missing number is worth listing only as a close rival for the same number.
+    const isFarFetched = (result) =>
+      isMissingNumber(result) &&
+      (result.match.parse.key !== best.match.parse.key ||
+        result.cost > best.cost + COST.missingBehindBest);
+    const { key } = best.match.parse;
+    if (!key)
+      this.#offerAfter(
+        best,
+        housesBeside(best).filter(({ isAlias }) => !isAlias),
+        COST.houseOfStreet,
+      );
+    if (isMissingNumber(best)) {
+      this.#offerAfter(
+        best,
+        housesNearest(housesBeside(best), key).slice(0, NEAREST_NUMBERS),
+        COST.nearbyNumber,
+      );
+    }
+    for (const leader of key ? [best, second] : []) {
+      if (leader?.match.parse.key !== key || isFarFetched(leader)) continue;
+      const behind = isMissingNumber(leader) ? 2 * COST.nearbyNumber : COST.longerNumber;
+      this.#offerAfter(leader, housesContinuing(housesBeside(leader), key), behind);
+    }
     const places = [];
     for (const result of this.#sorted()) {
       const isListed = (place) =>
         place.label === result.spot.label && distanceM(place, result.spot) < SAME_RESULT_M;
-      if (!places.some(isListed)) places.push(placeOf(result));
-      if (places.length === this.#limit) break;
+      if (!isFarFetched(result) && !places.some(isListed)) places.push(placeOf(result));
+      if (places.length >= this.#limit) break;
     }
     return places;
   }
 }
+
+const isMissingNumber = ({ kind, match }) => kind === 'street' && match.parse.key !== null;
+
+/** The houses of a result's street in the same settlement. */
+const housesBeside = ({ match, spot }) =>
+  match.entry.houses.filter((house) => house.within[0] === spot.within[0]);
 
 function placeOf({ match: { query, parse }, spot, kind }) {
   const place = toPlace(spot, kind);

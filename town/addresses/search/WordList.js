@@ -30,8 +30,10 @@ export class WordList {
     return low;
   }
 
-  has(word) {
-    return this.#sorted[this.#firstFrom(word)] === word;
+  idsOf(word) {
+    const ids = [];
+    for (let i = this.#firstFrom(word); this.#sorted[i] === word; i++) ids.push(this.#ids[i]);
+    return ids;
   }
 
   hasPrefix(prefix) {

@@ -13,7 +13,7 @@ export const COST = {
   shortened: 0.4,
   initial: 0.1,
   inflected: 0.3,
-  byEar: 0.5,
+  byEar: 0.76,
   otherGender: 0.78,
   slip: 0.8,
   typo: 0.88,
@@ -27,8 +27,13 @@ export const COST = {
   skippedKey: 0.8,
   skippedPart: 0.1,
   skippedPartsAtMost: 0.35,
+  surroundings: 0.08,
+  wholeName: 0.125,
   kindOnly: 0.12,
-  outOfOrder: 0.02,
+  kindInName: 0.04,
+  numberOnly: 0.2,
+  skippedSettlementType: 0.2,
+  outOfOrder: 0.01,
   misplacedNumber: 0.75,
   bareOrdinal: 0.06,
 
@@ -42,6 +47,7 @@ export const COST = {
   strayLetter: 1,
   strayNumber: 1.3,
   strayWord: 2,
+  strayPiece: 10,
 
   // House numbers.
   numberAwayFromName: 0.04,
@@ -52,11 +58,13 @@ export const COST = {
 
   // Other readings of the query.
   reread: 0.02,
-  respaced: 0.1,
+  respaced: 0.25,
+  misspeltTerm: 0.4,
 
   // What follows the best result, and how far behind it a result may be.
   nearbyNumber: 0.01,
   houseOfStreet: 0.4,
   longerNumber: 0.45,
   worstBehindBest: 1.1,
+  missingBehindBest: 0.85,
 };

@@ -4,6 +4,9 @@ import { ROLE } from '../text/names.js';
 import { COST } from './costs.js';
 
 const MAX_WORDS = 64;
+// Leaving «школа» out of «Школа Гармония» matters less than leaving out «Гармония».
+const KIND_WORD_WEIGHT = 0.3;
+const FAME_IN_WHOLE_NAME = 0.05;
 const SKIP_COST = {
   [ROLE.key]: COST.skippedKey,
   [ROLE.leading]: COST.skippedLeading,
@@ -62,63 +65,92 @@ function numberCost({ roles }, w, tokens, parse) {
   const keyToken = tokenAt[key];
   if (keyToken < 0) return COST.bareOrdinal;
   const isSplitByHouse = parse.start >= 0 && t < parse.start !== keyToken < parse.start;
-  const isMisplaced = w < key !== t < keyToken || hasRole(tokens[t - 1], 'house');
+  const isMisplaced =
+    w < key !== t < keyToken ||
+    hasRole(tokens[t - 1], 'house') ||
+    (w < key && tokens[t + 1]?.gap === ',');
   return isMisplaced || isSplitByHouse ? COST.misplacedNumber : COST.bareOrdinal;
 }
 
-function streetCost(name, tokens, parse) {
+function skipCost(role, entry, isStillTyping) {
+  if (role === ROLE.key && isStillTyping) return COST.unfinished;
+  if (role === ROLE.type && entry.kind === 'settlement') return COST.skippedSettlementType;
+  return SKIP_COST[role] ?? 0;
+}
+
+function streetCost(entry, name, tokens, parse, used) {
   const { words, roles } = name;
+  const isStillTyping = !parse.key && used >> (tokens.length - 1) !== 0;
   let cost = 0;
-  let isVerbatim = true;
+  let isVerbatim = roles.includes(ROLE.type);
   let isNamed = false;
   let previous = -1;
   for (let w = 0; w < words.length; w++) {
     const t = tokenAt[w];
     if (t < 0) {
-      cost += SKIP_COST[roles[w]] ?? 0;
+      cost += skipCost(roles[w], entry, isStillTyping);
       isVerbatim = false;
       continue;
     }
+    const isExact = costAt[w] <= COST.transliterated;
     cost += costAt[w] + (tokens[t].isNumber ? numberCost(name, w, tokens, parse) : 0);
-    isNamed ||= tokens[t].isAnchor || (roles[w] === ROLE.key && costAt[w] <= COST.transliterated);
-    isVerbatim &&= costAt[w] <= COST.transliterated;
-    if (t < previous) cost += COST.outOfOrder / 4;
+    isNamed ||= tokens[t].isAnchor && (roles[w] !== ROLE.type || isStillTyping);
+    isNamed ||= roles[w] === ROLE.key && isExact && !tokens[t].isBackground;
+    isVerbatim &&= isExact;
+    if (t < previous) cost += COST.outOfOrder;
     previous = t;
   }
-  if (!isNamed) return Infinity;
-  return cost + (isVerbatim && roles.includes(ROLE.type) ? COST.verbatim : 0);
+  return isNamed ? cost + (isVerbatim ? COST.verbatim : 0) : Infinity;
 }
 
-function placeCost({ words, roles, ownCount }, tokens) {
+function placeCost({ prior }, { words, roles, ownCount }, tokens) {
   let cost = 0;
   let skipped = 0;
-  let isNamed = false;
-  let isOfKind = false;
+  let hasWord = false;
+  let hasNumber = false;
+  let kindCost = Infinity;
   for (let w = 0; w < words.length; w++) {
     const t = tokenAt[w];
+    const isOwn = w < ownCount;
     if (t < 0) {
-      if (w < ownCount && roles[w] !== ROLE.minor) skipped += roles[w] === ROLE.kind ? 0.3 : 1;
+      if (isOwn && roles[w] !== ROLE.minor)
+        skipped += roles[w] === ROLE.kind ? KIND_WORD_WEIGHT : 1;
       continue;
     }
-    cost += costAt[w] + (w < ownCount ? 0 : COST.outOfOrder);
-    isNamed ||= roles[w] === ROLE.part;
-    isOfKind ||= roles[w] === ROLE.kind;
-    if (roles[w] === ROLE.part && tokens[t].isBackground && w > 0) cost += COST.outOfOrder;
+    cost += costAt[w] + (isOwn ? 0 : COST.outOfOrder);
+    if (roles[w] === ROLE.kind)
+      kindCost = Math.min(kindCost, isOwn ? COST.kindInName : COST.kindOnly);
+    else if (roles[w] === ROLE.part && tokens[t].isNumber) hasNumber = true;
+    else if (roles[w] === ROLE.part) hasWord = true;
   }
-  if (isNamed) return cost + Math.min(skipped * COST.skippedPart, COST.skippedPartsAtMost);
-  return isOfKind ? cost + COST.kindOnly : Infinity;
+  // A name typed in full outweighs the fame of others that merely contain it.
+  if (skipped === 0 && cost < COST.surroundings && (hasWord || ownCount > 1)) {
+    return cost + COST.wholeName - prior * (1 - FAME_IN_WHOLE_NAME);
+  }
+  const skipping = Math.min(skipped * COST.skippedPart, COST.skippedPartsAtMost);
+  if (hasWord) return cost + skipping;
+  if (hasNumber) return cost + skipping + (kindCost < Infinity ? 0 : COST.numberOnly);
+  return cost + kindCost;
 }
+
+const isWhollyTyped = ({ roles, ownCount }) =>
+  roles.every(
+    (role, w) =>
+      w >= ownCount || role !== ROLE.part || (tokenAt[w] >= 0 && costAt[w] < COST.inflected),
+  );
 
 /** { cost, used, isSure } for the name and the tokens of the mask `available`, or null. */
 export function matchName(entry, name, tokens, available, parse) {
   const used = pairUp(name, tokens, available, parse);
   if (used === 0) return null;
   const isPlace = entry.kind === 'place';
-  const cost = isPlace ? placeCost(name, tokens) : streetCost(name, tokens, parse);
+  const cost = isPlace
+    ? placeCost(entry, name, tokens)
+    : streetCost(entry, name, tokens, parse, used);
   if (cost === Infinity) return null;
   const key = name.roles.indexOf(ROLE.key);
   const isSure = isPlace
-    ? cost < COST.slip
+    ? isWhollyTyped(name)
     : tokenAt[key] >= 0 && costAt[key] < COST.typo + COST.unfinished;
   const typeWord = name.roles.indexOf(ROLE.type);
   const hasType = typeWord < 0 ? entry.kind === 'street' : tokenAt[typeWord] >= 0;

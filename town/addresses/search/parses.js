@@ -40,9 +40,19 @@ export function parsesOf(tokens) {
 /** The cost of leaving the tokens of `mask` unexplained. */
 export function strayCostOf(tokens, parse, mask) {
   let cost = 0;
+  let hasNote = false;
   for (let index = 0; mask >> index; index++) {
-    if (mask & (1 << index))
-      cost += index === parse.flatIndex ? COST.strayFlat : tokens[index].stray;
+    if (!(mask & (1 << index))) continue;
+    const { stray } = tokens[index];
+    // A note after the house number costs about as much as one word, however long it is.
+    const isNote = parse.start > 0 && index >= parse.end && stray === COST.strayWord;
+    if (index === parse.flatIndex) cost += COST.strayFlat;
+    else
+      cost +=
+        hasNote && index >= parse.end && stray <= COST.strayWord
+          ? Math.min(stray, COST.initial)
+          : stray;
+    hasNote ||= isNote;
   }
   return cost;
 }

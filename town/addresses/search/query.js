@@ -4,7 +4,8 @@
 //   matches    the words that it may be, with their costs
 //   stray      what it costs a result to leave it unexplained
 //   isAnchor   whether names are looked up by it, or it only adds to those found by others
-import { hasRole } from '../text/lexicon.js';
+import { isHouseDigits } from '../text/houseNumber.js';
+import { hasRole, termOf } from '../text/lexicon.js';
 import { isLetter, isWord } from '../text/tokens.js';
 import { COST } from './costs.js';
 
@@ -14,6 +15,7 @@ const POSTCODE_DIGITS = 6;
 const NOISE_ROLES = [
   'filler',
   'preposition',
+  'landmark',
   'town',
   'house',
   'plot',
@@ -22,6 +24,7 @@ const NOISE_ROLES = [
   'republic',
 ];
 const MARKER_ROLES = ['entrance', 'flat', 'block', 'building', 'letter', 'slash'];
+const GLUED_ROLES = ['plot', 'town', 'streetType', 'region'];
 const PATRONYMIC = /(вича|ьича|вны)$/;
 
 const hasAnyRole = (token, roles) =>
@@ -29,7 +32,9 @@ const hasAnyRole = (token, roles) =>
 
 /** The index of the number that the marker at `index` names: «подъезд 2» or «2 подъезд». */
 function numberOfMarker(tokens, index) {
-  const numbersBefore = tokens.slice(0, index).filter((token) => token.isNumber).length;
+  const numbersBefore = tokens
+    .slice(0, index)
+    .filter((token) => token.isNumber && (!token.isOrdinal || token === tokens[index - 1])).length;
   const [previous, marker, next] = [tokens[index - 1], tokens[index], tokens[index + 1]];
   const isSpelledOut = marker.text.length > 3;
   const isAttached = previous?.isNumber && marker.gap !== ',';
@@ -55,12 +60,22 @@ function numberOfMarker(tokens, index) {
     : -1;
 }
 
+const isPostcode = ({ isNumber, text }) => isNumber && text.length === POSTCODE_DIGITS;
+
 const isNumbered = (token) => hasRole(token, 'entrance') || hasRole(token, 'flat');
 
+/** «Советская 41, возле аптеки»: what follows a whole address is for the driver. */
+function withoutLandmark(tokens) {
+  const start = tokens.findIndex((token) => hasRole(token, 'landmark'));
+  const address = tokens.slice(0, Math.max(0, start));
+  return address.some(({ isNumber }) => isNumber) && address.some(isWord) ? address : tokens;
+}
+
 function takeDoorDetails(allTokens) {
-  const tokens = allTokens.filter(
-    ({ isNumber, text }) => !isNumber || text.length !== POSTCODE_DIGITS,
-  );
+  // With no house number, a postcode may be part of a post office's name.
+  const tokens = allTokens.some(isHouseDigits)
+    ? allTokens.filter((token) => !isPostcode(token))
+    : allTokens;
   let entrance = null;
   for (let index = 0; index < tokens.length; index++) {
     if (!isNumbered(tokens[index])) continue;
@@ -75,7 +90,7 @@ function takeDoorDetails(allTokens) {
     if (tokens[start]) tokens[start].gap = ',';
     index = start - 1;
   }
-  return { tokens: tokens.slice(0, MAX_TOKENS), entrance };
+  return { tokens: withoutLandmark(tokens).slice(0, MAX_TOKENS), entrance };
 }
 
 function isRegionName(tokens, index) {
@@ -92,7 +107,7 @@ function isRegionName(tokens, index) {
 
 function strayCost(tokens, index, vocabulary) {
   const [previous, token, next] = [tokens[index - 1], tokens[index], tokens[index + 1]];
-  if (token.isNumber) return COST.strayNumber;
+  if (token.isNumber) return isPostcode(token) ? COST.strayFlat : COST.strayNumber;
   if (isLetter(token) && previous?.isNumber && token.gap !== ',') {
     // «41 г. Псков» and «41 к» on the way to «41 к2»; any other letter here is the house's.
     if (!next)
@@ -103,6 +118,9 @@ function strayCost(tokens, index, vocabulary) {
       ? COST.strayNoise
       : COST.strayLetter;
   }
+  // Almost any misspelt word can be cut into a name and some prepositions.
+  if (token.isPiece && !hasRole(token, 'house'))
+    return hasAnyRole(token, GLUED_ROLES) ? COST.strayType : COST.strayPiece;
   if (hasAnyRole(token, NOISE_ROLES)) return COST.strayNoise;
   const followsNumber = tokens.slice(0, index).some(({ isNumber }) => isNumber);
   if (hasRole(token, 'streetType') && !(followsNumber && hasRole(token, 'flat')))
@@ -115,17 +133,24 @@ function strayCost(tokens, index, vocabulary) {
   ) {
     if (vocabulary.beginsTerm(token.text)) return COST.strayUnfinished;
   }
-  if (hasAnyRole(token, MARKER_ROLES)) return COST.strayMarker;
+  if (followsNumber && hasAnyRole(token, MARKER_ROLES)) return COST.strayMarker;
   if (isLetter(token)) return isLetter(previous) ? COST.initial : COST.strayName;
   if (PATRONYMIC.test(token.text) && hasRole(previous, 'title')) return COST.initial;
-  return hasRole(token, 'title') ? COST.strayName : COST.strayWord;
+  if (hasRole(token, 'title')) return COST.strayName;
+  return COST.strayWord;
 }
 
 function chooseAnchors(tokens) {
-  const isName = (token) => isWord(token) && !token.isBackground && token.stray >= COST.strayName;
+  const isName = (token) =>
+    isWord(token) &&
+    !(token.isPiece && token.term && !hasRole(token, 'title')) &&
+    !token.isBackground &&
+    token.stray >= COST.strayName;
   const tiers = [
     (token) => isName(token) && !hasRole(token, 'streetType'),
-    (token, index) => index === tokens.length - 1 && !token.isNumber && !token.term,
+    (token, index) =>
+      index === tokens.length - 1 &&
+      !tokens.some((other) => isHouseDigits(other) && !other.isOrdinal),
     (token) => isWord(token) && !hasRole(token, 'streetType'),
     (token, index) => token.isNumber || index === tokens.length - 1,
   ];
@@ -135,13 +160,14 @@ function chooseAnchors(tokens) {
 
 export function prepareQuery(reading, { vocabulary, townWords }, allowsTypos) {
   const { tokens, entrance } = takeDoorDetails(
-    reading.tokens.map(({ text, gap, isNumber, ending, isOrdinal }) => ({
+    reading.tokens.map(({ text, gap, isNumber, ending, isOrdinal, isPiece = false }) => ({
+      isPiece,
       text,
       gap,
       isNumber,
       ending,
       isOrdinal,
-      term: isNumber ? undefined : vocabulary.termOf(text),
+      term: isNumber ? undefined : termOf(text),
       matches: null,
       stray: 0,
       isBackground: false,

@@ -1,29 +1,21 @@
 // The ways to read a query's text, each as { tokens, cost }.
-import russianLayout from 'convert-layout/ru.js';
+
+import { withLettersApart } from '../text/houseNumber.js';
 import { termOf } from '../text/lexicon.js';
 import { withDigits } from '../text/numberWords.js';
-import { hasCyrillic, hasLatin, isWord, tokenize, wordToken } from '../text/tokens.js';
+import { isWord, tokenize, wordToken } from '../text/tokens.js';
 import { COST } from './costs.js';
+import { onOtherLayout } from './layout.js';
 
 const MAX_GLUED_LENGTH = 48;
+const MAX_PIECE_LENGTH = 20;
+const MAX_SHORT_PIECES = 3;
 const MIN_MISSPELT_PIECE = 5;
-const PIECE_COST = { whole: 1, unfinished: 1.4, short: 1.6, misspelt: 3 };
-
-// On the wrong layout «,» and «.» are «б» and «ю», unless the rider looked at the keys for those.
-const KEPT_SIGNS = [/(?<=\d)[/.,](?=\d)/, /(?<=\d)[/.,](?=\d)|[.,](?=\s)/, /[/.,]/];
-
-function inRussianLayout(text) {
-  return KEPT_SIGNS.map((kept) =>
-    text
-      .split(new RegExp(`(${kept.source})`))
-      .map((piece, index) => (index % 2 ? piece : russianLayout.fromEn(piece)))
-      .join(''),
-  );
-}
+const PIECE_COST = { whole: 1, short: 1.6, shortened: 1.9, misspelt: 3 };
 
 function readingsOfTexts(texts, cost) {
   return [...new Set(texts)].flatMap((text, index) => {
-    const tokens = tokenize(text);
+    const tokens = withLettersApart(tokenize(text));
     const dictated = withDigits(tokens);
     const reading = { tokens, cost: cost * (1 + index / 10) };
     return dictated ? [reading, { tokens: dictated, cost: reading.cost + COST.reread }] : [reading];
@@ -32,20 +24,20 @@ function readingsOfTexts(texts, cost) {
 
 export const plainReadings = (text) => readingsOfTexts([text], 0);
 
-/** Cuts «улицаленина» into known words, of which one may be misspelt. Null if it cannot be done. */
+/** Cuts «улицаленина» or «драмтеатр» into words, or gives null. */
 function unglue(text, isLast, vocabulary) {
   function costOf(piece, reachesEnd) {
-    if (termOf(piece) && piece.length > 1) return PIECE_COST.whole;
-    if (piece.length <= 2)
-      return piece.length === 1 || vocabulary.has(piece) ? PIECE_COST.short : Infinity;
-    if (vocabulary.knows(piece)) return PIECE_COST.whole;
-    if (reachesEnd && isLast && vocabulary.hasPrefix(piece)) return PIECE_COST.unfinished;
+    if (piece.length === 1) return PIECE_COST.short;
+    if (termOf(piece)) return PIECE_COST.whole;
+    if (vocabulary.knows(piece)) return piece.length > 2 ? PIECE_COST.whole : PIECE_COST.short;
+    const mayBeShort = piece.length > 2 || (reachesEnd && isLast);
+    if (mayBeShort && vocabulary.hasPrefix(piece)) return PIECE_COST.shortened;
     return piece.length >= MIN_MISSPELT_PIECE ? PIECE_COST.misspelt + piece.length / 4 : Infinity;
   }
   const best = [{ cost: 0, pieces: [] }];
   for (let end = 1; end <= text.length; end++) {
     best[end] = { cost: Infinity };
-    for (let start = 0; start < end; start++) {
+    for (let start = Math.max(0, end - MAX_PIECE_LENGTH); start < end; start++) {
       if (best[start].cost === Infinity || end - start === text.length) continue;
       const piece = text.slice(start, end);
       const cost = best[start].cost + costOf(piece, end === text.length);
@@ -53,7 +45,15 @@ function unglue(text, isLast, vocabulary) {
     }
   }
   const { pieces } = best[text.length];
-  return pieces?.filter((piece) => piece.length === 1).length <= 2 ? pieces : null;
+  return pieces?.filter((piece) => piece.length <= 2).length <= MAX_SHORT_PIECES ? pieces : null;
+}
+
+function withTermsCorrected(tokens, vocabulary) {
+  const corrected = tokens.map((token) => {
+    const word = isWord(token) && vocabulary.correctTerm(token.text);
+    return word ? wordToken(word, token.gap) : token;
+  });
+  return corrected.some((token, index) => token !== tokens[index]) ? corrected : null;
 }
 
 function withSpacesAdded(tokens, vocabulary) {
@@ -62,7 +62,12 @@ function withSpacesAdded(tokens, vocabulary) {
     if (!isWord(token) || text.length > MAX_GLUED_LENGTH || vocabulary.knows(text) || termOf(text))
       return [token];
     const pieces = unglue(text, index === tokens.length - 1, vocabulary);
-    return pieces?.map((piece, order) => wordToken(piece, order === 0 ? gap : ' ')) ?? [token];
+    return (
+      pieces?.map((piece, order) => ({
+        ...wordToken(piece, order === 0 ? gap : ' '),
+        isPiece: true,
+      })) ?? [token]
+    );
   });
   return spaced.length > tokens.length ? spaced : null;
 }
@@ -79,25 +84,20 @@ function withSpacesRemoved(tokens, vocabulary) {
   return joined.length < tokens.length ? joined : null;
 }
 
+const REPAIRS = [
+  [withTermsCorrected, COST.misspeltTerm],
+  [withSpacesRemoved, COST.respaced],
+  [withSpacesAdded, COST.respaced],
+];
+
 /** Readings that are worth trying only when the plain ones fit badly. */
 export function* repairedReadings(text, vocabulary) {
-  const retyped = hasLatin(text) ? inRussianLayout(text) : [];
-  if (hasCyrillic(text) && !hasLatin(text)) {
-    const latin = russianLayout.toEn(text);
-    if (
-      tokenize(latin).some(
-        (token) => token.text.length > 2 && isWord(token) && vocabulary.hasPrefix(token.text),
-      )
-    ) {
-      retyped.push(latin);
-    }
-  }
-  const others = readingsOfTexts(retyped, COST.reread);
+  const others = readingsOfTexts(onOtherLayout(text, vocabulary), COST.reread);
   yield* others;
   for (const reading of [...plainReadings(text), ...others]) {
-    for (const respace of [withSpacesAdded, withSpacesRemoved]) {
-      const tokens = respace(reading.tokens, vocabulary);
-      if (tokens) yield { tokens, cost: reading.cost + COST.respaced };
+    for (const [repair, cost] of REPAIRS) {
+      const tokens = repair(reading.tokens, vocabulary);
+      if (tokens) yield { tokens, cost: reading.cost + cost };
     }
   }
 }

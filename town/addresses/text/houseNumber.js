@@ -1,29 +1,44 @@
 // A house number's key is one spelling for all of its forms: «29к2» for «29 корпус 2», «5б» for
 // «5 литера Б», «17с1», «31/2», «вл2». Numbers parted by a dash or a space give «6-8».
-import { hasRole, withTerm } from './lexicon.js';
+import { hasRole, termOf, withTerm } from './lexicon.js';
 import { soundOf } from './sound.js';
-import { asCyrillic, hasLatin, isLetter, tokenize } from './tokens.js';
+import { asCyrillic, hasLatin, isLetter, isWord, tokenize, wordToken } from './tokens.js';
 
 const MAX_DIGITS = 4;
 const MAX_PARTS = 7;
 const PLOT = 'вл';
-const LOOK_ALIKE_ONLY = /[acp]/;
+const LOOK_ALIKE_ONLY = /[cpx]/;
 
 export const isHouseDigits = (token) => token?.isNumber === true && token.text.length <= MAX_DIGITS;
 
 function letterOf(text) {
   if (!hasLatin(text)) return text;
-  if (text === 'x') return 'х';
+  if (text === 'j') return 'ж';
   return LOOK_ALIKE_ONLY.test(text) ? asCyrillic(text) : soundOf(text);
 }
 
 const digitsOf = ({ text, ending }) =>
-  ending.length === 1 && !/[йiyj]/.test(ending) ? text + letterOf(ending) : text;
+  ending.length === 1 && !/[йy]/.test(ending) ? text + letterOf(ending) : text;
 
 function markerOf(token) {
   if (hasRole(token, 'block')) return 'к';
   if (hasRole(token, 'building')) return 'с';
   return hasRole(token, 'slash') ? '/' : null;
+}
+
+/** Parts a house's letter from the marker stuck to it: «5Ак1», «5бкв12». */
+export function withLettersApart(tokens) {
+  return tokens.flatMap((token, index) => {
+    const { text, gap } = token;
+    if (!isWord(token) || index === 0 || !tokens[index + 1]?.isNumber || termOf(text)) return token;
+    const followsNumber =
+      tokens[index - 1].isNumber || hasRole(withTerm(tokens[index - 1]), 'letter');
+    const marker = wordToken(text.slice(1), ' ');
+    const isMarker = ['block', 'building', 'flat', 'entrance'].some((role) =>
+      hasRole(withTerm(marker), role),
+    );
+    return followsNumber && isMarker ? [wordToken(text[0], gap), marker] : token;
+  });
 }
 
 /** The part of a number that starts at `index`, as [its key, its count of tokens]. */
@@ -60,7 +75,7 @@ export function houseNumbersAt(tokens, start) {
 
 /** The key of a number in the data, or null if it has no digits. */
 export function houseKeyOf(text) {
-  const tokens = tokenize(asCyrillic(text.toLowerCase())).map(withTerm);
+  const tokens = withLettersApart(tokenize(asCyrillic(text.toLowerCase()))).map(withTerm);
   const start = tokens.findIndex(isHouseDigits);
   return start < 0 ? null : houseNumbersAt(tokens, start).at(-1).key;
 }

@@ -30,6 +30,10 @@ export const baseFormsOf = (typed) =>
     ([form, ending]) => typed.slice(0, -form.length) + ending,
   );
 
+/** A surname as a street's name has it, for «Lenin street» and «Gorky street». */
+export const genitiveOf = (surname) =>
+  surname.replace(/(ой|ий|ый|и)$|$/, (ending) => (ending ? 'ого' : 'а'));
+
 /** An adjective with its other endings: «Горький» for «Горького». */
 export function otherGendersOf(typed) {
   const stem = typed.replace(ADJECTIVE_ENDING, '');

@@ -6,7 +6,7 @@ import { hasLatin } from './tokens.js';
 // Each line is a full word and then its other spellings.
 const STREET_TYPES = `
   улица ул улца улице улицу улицы street st str
-  проспект пр прт пркт просп прос пркт проспекте проспекта проспекту avenue ave av prospect
+  проспект пр прт пркт просп прос проспекте проспекта проспекту avenue ave av prospect
   переулок пер пк переул переулке переулка переулку lane ln
   проезд пр прд прзд проезде проезда проезду passage drive
   шоссе ш шос шсе highway hwy road
@@ -41,17 +41,18 @@ const MARKERS = {
   house: 'дом д дома доме дому здание зд номер n no house building',
   plot: 'владение вл влд двлд домовладение участок уч',
   block: 'корпус корп кор к корпусе корпуса крп блок block korp',
-  building: 'строение стр с строен строении сооружение соор building bld bldg',
+  building: 'строение стр с строен строении сооружение соор building bld bldg str',
   letter: 'литера литер лит буква литерой',
   slash: 'дробь',
   entrance:
     'подъезд подьезд подезд подъезду подъезда подъезде под подъ пд п парадная парадное парадной entrance',
   flat: `квартира кв квартиру офис оф комната комн ком помещение пом кабинет каб этаж эт домофон код
-    apartment apt flat floor office`,
+    apartment apt flat floor office of`,
   region: 'область обл край район рн рон волость округ поселение region district',
   republic: 'республика респ republic',
   town: 'город г гор городе city town',
-  preposition: 'на в во к до по у от около возле рядом напротив to at on near',
+  preposition: 'на в во к до по у от to at on',
+  landmark: 'около возле рядом напротив near',
   filler: `россия рф российская федерация индекс адрес мне нам надо нужно хочу едем ехать поехали поедем
     отвезите отвези довезите такси пожалуйста имени им и угол городской муниципальный сельское russia the of`,
   // People add or drop these in front of a surname.

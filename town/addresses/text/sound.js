@@ -14,19 +14,22 @@ const OTHER_HABITS = [
   [/x/g, 'h'],
   [/j(?=[aeiou]|[^y])/g, 'zh'],
   [/(?<!t)c(?![hz])/g, 'k'],
-  [/t[c]/g, 'c'],
 ];
 
-const LIKE_LETTERS = pairs('й:и ы:и э:е щ:ш я:а ю:у ь: ъ:');
-const LIKE_PAIRS = pairs('тс:ц сч:ш шч:ш сх:ш иа:а иу:у ие:е ио:е');
+const LIKE_LETTERS = pairs('й:и ы:и э:е ц:тс щ:ш я:а ю:у ь: ъ:');
+const LIKE_PAIRS = pairs('дс:тс сч:ш шч:ш сх:ш иа:а иу:у ие:е ио:е');
 const LIKE_PAIR = new RegExp(Object.keys(LIKE_PAIRS).join('|'), 'g');
 const DOUBLED = /(.)\1+/g;
+
+/** A Latin word letter by letter in Cyrillic. */
+export const spelledOut = (word) =>
+  word.replace(LATIN_SOUND, (letters) => FROM_LATIN[letters]).replace(/(?<=[аеиоу])и$/, 'й');
 
 export function soundOf(word) {
   return word
     .replace(LATIN_SOUND, (letters) => FROM_LATIN[letters])
     .replace(/ьо/g, 'е')
-    .replace(/[йыэщяюьъ]/g, (letter) => LIKE_LETTERS[letter])
+    .replace(/[йыэцщяюьъ]/g, (letter) => LIKE_LETTERS[letter])
     .replace(DOUBLED, '$1')
     .replace(LIKE_PAIR, (pair) => LIKE_PAIRS[pair])
     .replace(DOUBLED, '$1');

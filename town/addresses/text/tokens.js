@@ -21,9 +21,9 @@ const CONTRACTIONS = new Set(
   `пр-т пр-кт пр-д пр-зд б-р бул-р р-н р-он м-н мкр-н мк-н кв-л ул-ца ш-се п-к ж-д д-с с-т т-ц б-ца
    pr-t pr-kt pr-d b-r r-n`.split(/\s+/),
 );
-const LETTER_ENDING = /^[емихюe]$/;
+const LETTER_ENDING = /^[емихюeij]$/;
 const ORDINAL_ENDING =
-  /^([аь]?я|[иыое]?й|[оыь]е|о?го|ому|[оы]м|ую|т?и|a?[yji]a|[iyo]?[yj]|i|oy?e|o?go|st|nd|rd|th)$/;
+  /^([аь]?я|[иыое]?й|[оыь]е|о?го|ому|[оы]м|ую|т?и|a?[yji]a|[iyo]?[yj]|[iyo]i|oy?e|o?go|st|nd|rd|th)$/;
 
 export const hasLatin = (text) => /[a-z]/i.test(text);
 export const hasCyrillic = (text) => /[а-яё]/i.test(text);
@@ -60,8 +60,10 @@ function inOneAlphabet(word) {
 }
 
 function fold(text) {
-  // Beside Russian words a capital B is «В», while a small b is more likely «б».
-  const unmixed = hasCyrillic(text) ? text.replace(/(?<![a-z])B(?![a-z])/g, 'В') : text;
+  // Beside Russian words a capital B or H is a look-alike, while a small b is more likely «б».
+  const unmixed = hasCyrillic(text)
+    ? text.replace(/(?<![A-Za-z])[BH](?![A-Za-z])/g, (letter) => asCyrillic(letter.toLowerCase()))
+    : text;
   return unmixed
     .replace(/[№#]/g, ' ')
     .normalize('NFKC')
@@ -88,7 +90,7 @@ function joinsPrevious(previous, text, gap) {
   if (previous.ending || gap === '/') return false;
   const couldBeLetter = LETTER_ENDING.test(text);
   if (couldBeLetter ? gap === ' ' : !ORDINAL_ENDING.test(text)) return false;
-  if (gap === ' ' && (text === 'st' || text === 'i')) return false;
+  if (gap === ' ' && text === 'st') return false;
   previous.ending = text;
   previous.isOrdinal = !couldBeLetter;
   return true;
