@@ -4,11 +4,16 @@ import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { initialWindowMetrics, SafeAreaProvider } from 'react-native-safe-area-context';
 
 import LiveProvider from './context/LiveProvider';
+import { startCrashReports } from './platform/crashReports';
+import CrashGuard from './screens/navigation/CrashGuard';
 import Launch from './screens/navigation/Launch';
 import RootStack from './screens/navigation/RootStack';
 import { queryClient } from './services/queryCache';
 
-export default function App() {
+startCrashReports();
+
+/** Tests pass their own `pushChannel`. */
+export default function App({ pushChannel }) {
   return (
     <GestureHandlerRootView style={{ flex: 1 }}>
       <SafeAreaProvider initialMetrics={initialWindowMetrics}>
@@ -16,7 +21,9 @@ export default function App() {
           <StatusBar style="light" />
           <Launch>
             <LiveProvider>
-              <RootStack />
+              <CrashGuard>
+                {(startState) => <RootStack startState={startState} pushChannel={pushChannel} />}
+              </CrashGuard>
             </LiveProvider>
           </Launch>
         </QueryClientProvider>

@@ -1,19 +1,30 @@
 import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
+import { useEffect } from 'react';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import Icon from '../../components/Icon';
 import { t } from '../../constants/i18n';
 import { colors, fonts } from '../../constants/theme';
+import { keepOfflineCopies } from '../../services/offlineCopies';
 import MapHome from '../ride/MapHome';
+import Profile from '../settings/Profile';
+import History from '../trips/History';
+import Bonuses from '../wallet/Bonuses';
 
 const Tabs = createBottomTabNavigator();
 
 const BAR_HEIGHT = 56;
 
-const TABS = [{ name: 'Map', icon: 'map', component: MapHome }];
+const TABS = [
+  { name: 'Map', icon: 'map', component: MapHome },
+  { name: 'History', icon: 'time', component: History },
+  { name: 'Bonuses', icon: 'gift', component: Bonuses },
+  { name: 'Profile', icon: 'person', component: Profile },
+];
 
 export default function HomeTabs() {
   const { bottom } = useSafeAreaInsets();
+  useEffect(() => keepOfflineCopies(), []);
   return (
     <Tabs.Navigator
       screenOptions={{

@@ -1,4 +1,8 @@
-import { DarkTheme, NavigationContainer } from '@react-navigation/native';
+import {
+  DarkTheme,
+  NavigationContainer,
+  useNavigationContainerRef,
+} from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 
 import { t } from '../../constants/i18n';
@@ -8,10 +12,19 @@ import CodeEntry from '../auth/CodeEntry';
 import PhoneSignIn from '../auth/PhoneSignIn';
 import ActiveOrder from '../ride/ActiveOrder';
 import AddressSearch from '../ride/AddressSearch';
+import Chat from '../ride/Chat';
+import ChatPin from '../ride/ChatPin';
 import EditOrder from '../ride/EditOrder';
 import OrderSetup from '../ride/OrderSetup';
 import PinPicker from '../ride/PinPicker';
+import TemplateEditor from '../settings/TemplateEditor';
+import Templates from '../settings/Templates';
+import TripDetail from '../trips/TripDetail';
+import TripSummary from '../trips/TripSummary';
+import AddCard from '../wallet/AddCard';
+import Cards from '../wallet/Cards';
 import HomeTabs from './HomeTabs';
+import OrderAlerts from './OrderAlerts';
 import ToastHost from './ToastHost';
 
 const Stack = createNativeStackNavigator();
@@ -25,6 +38,14 @@ const SIGNED_IN = {
   OrderSetup,
   ActiveOrder,
   EditOrder,
+  Chat,
+  ChatPin,
+  TripSummary,
+  TripDetail,
+  Templates,
+  TemplateEditor,
+  Cards,
+  AddCard,
 };
 
 const THEME = {
@@ -32,15 +53,23 @@ const THEME = {
   colors: { ...DarkTheme.colors, primary: colors.accent, background: colors.ground },
 };
 
-export default function RootStack() {
-  const screens = useIsSignedIn() ? SIGNED_IN : SIGNED_OUT;
+export default function RootStack({ startState, pushChannel }) {
+  const navigator = useNavigationContainerRef();
+  const isSignedIn = useIsSignedIn();
+  const screens = isSignedIn ? SIGNED_IN : SIGNED_OUT;
   return (
-    <NavigationContainer theme={THEME} documentTitle={{ formatter: () => t('common.appName') }}>
+    <NavigationContainer
+      ref={navigator}
+      initialState={startState}
+      theme={THEME}
+      documentTitle={{ formatter: () => t('common.appName') }}
+    >
       <Stack.Navigator screenOptions={{ headerShown: false }}>
         {Object.entries(screens).map(([name, component]) => (
           <Stack.Screen key={name} name={name} component={component} />
         ))}
       </Stack.Navigator>
+      {isSignedIn && <OrderAlerts navigator={navigator} channel={pushChannel} />}
       <ToastHost />
     </NavigationContainer>
   );

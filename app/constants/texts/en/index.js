@@ -4,5 +4,6 @@ import common from './common';
 import errors from './errors';
 import ordering from './ordering';
 import ride from './ride';
+import trips from './trips';
 
-export default { ...common, errors, auth, ...ordering, ...ride, ...account };
+export default { ...common, errors, auth, ...ordering, ...ride, ...trips, ...account };

@@ -1,0 +1,8 @@
+// Most desktop browsers have no share sheet, and then this rejects.
+export async function shareText(text) {
+  try {
+    await navigator.share({ text });
+  } catch (error) {
+    if (error.name !== 'AbortError') throw error;
+  }
+}
