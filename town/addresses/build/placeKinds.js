@@ -6,7 +6,7 @@ aeroway=aerodrome,terminal | аэропорт | 5 | аэропорт аэрод�
 station=subway railway=subway_entrance | метро | 4 | метро metro subway + станция м
 building=train_station railway=station | ж/д станция | 4 | вокзал станция + жд железнодорожный
 railway=halt | ж/д платформа | 2 | платформа станция + жд
-amenity=bus_station | автовокзал | 5 | автовокзал автостанция + автобусный вокзал станция bus
+amenity=bus_station | автовокзал | 5 | автовокзал автостанция bus + автобусный вокзал станция
 amenity=ferry_terminal | причал | 3 | причал пристань + речной вокзал
 amenity=hospital healthcare=hospital | больница | 4 | больница госпиталь
 amenity=clinic,doctors | поликлиника | 3 | поликлиника клиника медцентр clinic + медицинский центр

@@ -1,117 +1,122 @@
-// Finds the entries whose names fit a query.
-import { hasRole } from '../text/lexicon.js';
+// Lists the entries that could fit a query, the most promising first, so that most are never matched.
+import FlatQueue from 'flatqueue';
 import { ROLE } from '../text/names.js';
 import { COST } from './costs.js';
-import { matchName } from './matchName.js';
-import { parsesOf, strayCostOf } from './parses.js';
+import { strayCostOf } from './parses.js';
 
 const UNLISTED_ROLES = [ROLE.minor, ROLE.kindExtra];
-// A common beginning fits thousands of names, of which only the best known can make the list.
+// «улица» is in most names, of which only the best known can make the list.
 const MAX_PER_TYPE = 12;
-const MAX_FOR_LONE_TOKEN = 150;
+const MAX_NOISE_LENGTH = 3;
 
-const byPrior = (a, b) => a.prior - b.prior;
+/** Besides anchors, a word that is usually noise finds the names that have it: «Набережная». */
+function findsNames({ isAnchor, isBackground, isNumber, text, stray }) {
+  if (isAnchor || isBackground || isNumber) return isAnchor;
+  return text.length > (stray < COST.strayMarker ? MAX_NOISE_LENGTH : 1);
+}
+
+const leastStrayCost = (floor, parses, covered) =>
+  Math.min(...parses.map((parse) => parse.cost + strayCostOf(floor, parse, parse.rest & ~covered)));
 
 export class NameIndex {
-  #byWord;
-  #isContextWord;
+  #entriesByWord;
+  #wordsByEntry;
+  #namesSettlement;
+  #namesStreet;
+  #priors;
+  #isPlace;
+  // Reused by every query.
+  #tokensByWord;
+  #wordCosts;
+  #queue = new FlatQueue();
 
   constructor({ entries, words }) {
-    this.#byWord = words.map(() => []);
-    this.#isContextWord = new Uint8Array(words.length);
-    for (const entry of entries.toSorted(byPrior)) {
+    this.#entriesByWord = words.map(() => []);
+    this.#wordsByEntry = entries.map(({ names }) => [
+      ...new Set(names.flatMap((name) => name.words)),
+    ]);
+    this.#namesSettlement = new Uint8Array(words.length);
+    this.#namesStreet = new Uint8Array(words.length);
+    this.#priors = Float64Array.from(entries, ({ prior }) => prior);
+    this.#isPlace = Uint8Array.from(entries, ({ kind }) => kind === 'place');
+    this.#wordCosts = new Float64Array(entries.length);
+    this.#tokensByWord = new Int32Array(words.length);
+    for (const entry of entries.toSorted((a, b) => a.prior - b.prior)) {
       for (const { words: ids, roles } of entry.names) {
-        ids.forEach((id, index) => {
-          this.#isContextWord[id] |= { settlement: 1, street: 2, place: 0 }[entry.kind];
-          const listed = this.#byWord[id];
-          if (
-            entry.spots.length === 0 ||
-            listed.at(-1) === entry ||
-            UNLISTED_ROLES.includes(roles[index])
-          )
-            return;
-          if (roles[index] !== ROLE.type || listed.length < MAX_PER_TYPE) listed.push(entry);
-        });
+        ids.forEach((id, index) => this.#list(entry, id, roles[index]));
       }
     }
   }
 
-  #candidates(tokens) {
-    const found = new Map();
-    for (const token of tokens) {
-      if (token.isBackground && !token.isAnchor) continue;
-      if (
-        !token.isAnchor &&
-        (token.isNumber || token.text.length <= (token.stray < COST.strayMarker ? 3 : 1))
-      )
-        continue;
-      for (const [id, cost] of token.matches) {
-        if (!token.isAnchor && cost > COST.transliterated) continue;
-        for (const entry of this.#byWord[id]) {
-          if (!(found.get(entry) <= cost)) found.set(entry, cost);
-        }
-      }
-    }
-    if (tokens.length > 1 || found.size <= MAX_FOR_LONE_TOKEN) return found.keys();
-    const likelihood = (entry) => found.get(entry) + entry.prior;
-    return [...found.keys()]
-      .sort((a, b) => likelihood(a) - likelihood(b))
-      .slice(0, MAX_FOR_LONE_TOKEN);
-  }
-
-  /** The mask of the tokens that could name a settlement (1) or also a street (3) around a result. */
-  #contextMask(tokens, kinds) {
-    let mask = 0;
-    tokens.forEach(({ matches }, index) => {
-      for (const id of matches.keys()) {
-        if (this.#isContextWord[id] & kinds) return void (mask |= 1 << index);
-      }
-    });
-    return mask;
+  #list(entry, id, role) {
+    if (entry.kind === 'settlement') this.#namesSettlement[id] = 1;
+    if (entry.kind === 'street') this.#namesStreet[id] = 1;
+    const listed = this.#entriesByWord[id];
+    if (entry.spots.length === 0 || listed.at(-1) === entry.id || UNLISTED_ROLES.includes(role))
+      return;
+    if (role !== ROLE.type || listed.length < MAX_PER_TYPE) listed.push(entry.id);
   }
 
   /**
-   * Lists { entry, query, parse, cost, left, bound, isSure }. `left` is the mask of the tokens that the
-   * name does not use. What they cost depends on the spot, and `bound` is the least that the sum can be.
+   * Notes which tokens fit each word. Gives the least that each token can cost outside a name, where
+   * it may name the settlement around a street, or also the street beside a place.
    */
-  find(query) {
-    const { tokens } = query;
-    const parses = parsesOf(tokens);
-    const [forStreets, forPlaces] = [1, 3].map((kinds) => this.#contextMask(tokens, kinds));
-    const plainStreet = tokens.findIndex(
-      (token) => hasRole(token, 'streetType') && token.term.means[0] === 'улица',
-    );
-    const matches = [];
-    for (const entry of this.#candidates(tokens)) {
-      const context = entry.kind === 'place' ? forPlaces : forStreets;
-      for (const parse of parses) {
-        let best = null;
-        for (const name of entry.names) {
-          const match = matchName(entry, name, tokens, parse.rest, parse);
-          if (!match) continue;
-          let left = parse.rest & ~match.used;
-          let cost = query.cost + parse.cost + entry.prior + match.cost;
-          // Forms put «ул.» before anything: «ул. Рижский проспект».
-          if (match.hasType && plainStreet >= 0 && left & (1 << plainStreet)) {
-            left &= ~(1 << plainStreet);
-            cost += COST.strayName;
-          }
-          if (parse.key && !isBesideNumber(tokens, parse, match.used))
-            cost += COST.numberAwayFromName;
-          const bound = cost + strayCostOf(tokens, parse, left & ~context);
-          const worst = cost + strayCostOf(tokens, parse, left);
-          if (!best || worst < best.worst)
-            best = { entry, query, parse, cost, left, bound, worst, isSure: match.isSure };
-        }
-        if (best) matches.push(best);
-      }
-    }
-    return matches;
+  #mark(tokens) {
+    this.#tokensByWord.fill(0);
+    const floors = { street: [], place: [] };
+    tokens.forEach(({ matches, stray }, index) => {
+      let asSettlement = Infinity;
+      let asStreet = Infinity;
+      matches.forEach((cost, id) => {
+        this.#tokensByWord[id] |= 1 << index;
+        if (this.#namesSettlement[id]) asSettlement = Math.min(asSettlement, cost);
+        if (this.#namesStreet[id]) asStreet = Math.min(asStreet, cost);
+      });
+      floors.street.push({ stray: Math.min(stray, asSettlement) });
+      floors.place.push({ stray: Math.min(stray, asSettlement, asStreet) });
+    });
+    return floors;
   }
-}
 
-/** A house number usually follows its street, with at most «дом» between them. */
-function isBesideNumber(tokens, { start }, used) {
-  const before = hasRole(tokens[start - 1], 'house') ? start - 2 : start - 1;
-  return before >= 0 && (used & (1 << before)) !== 0;
+  /** Lists the ids of the entries found, and leaves the cost of each one's best word in #wordCosts. */
+  #lookUp(tokens) {
+    const wordCosts = this.#wordCosts.fill(Infinity);
+    const found = [];
+    for (const token of tokens.filter(findsNames)) {
+      token.matches.forEach((cost, word) => {
+        if (!token.isAnchor && cost > COST.transliterated) return;
+        for (const id of this.#entriesByWord[word]) {
+          if (wordCosts[id] === Infinity) found.push(id);
+          if (cost < wordCosts[id]) wordCosts[id] = cost;
+        }
+      });
+    }
+    return found;
+  }
+
+  /**
+   * Gives { candidates, tokensByWord }, both good until the next call. `candidates` is a queue of
+   * entry ids by the least that a result from the entry can cost.
+   */
+  find({ tokens, parses, cost: queryCost }) {
+    const floors = this.#mark(tokens);
+    const tokensByWord = this.#tokensByWord;
+    const leastLeft = new Map();
+    const candidates = this.#queue;
+    candidates.clear();
+    for (const id of this.#lookUp(tokens)) {
+      const isPlace = this.#isPlace[id];
+      let covered = 0;
+      for (const word of this.#wordsByEntry[id]) covered |= tokensByWord[word];
+      let left = leastLeft.get(covered * 2 + isPlace);
+      if (left === undefined) {
+        left = leastStrayCost(isPlace ? floors.place : floors.street, parses, covered);
+        leastLeft.set(covered * 2 + isPlace, left);
+      }
+      const cost = this.#wordCosts[id];
+      const forName = cost > COST.surroundings ? cost + this.#priors[id] : COST.verbatim;
+      candidates.push(id, queryCost + forName + left);
+    }
+    return { candidates, tokensByWord };
+  }
 }

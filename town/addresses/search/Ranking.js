@@ -4,10 +4,11 @@ import { toPlace } from '../place.js';
 import { formatHouseKey } from '../text/houseNumber.js';
 import { COST } from './costs.js';
 import { housesContinuing, housesNearest, housesNumbered } from './houseMatch.js';
-import { matchName } from './matchName.js';
-import { strayCostOf } from './parses.js';
+import { matchEntry, spotCost } from './matchEntry.js';
 
 const NEAREST_NUMBERS = 4;
+// Some leaders drop out of the final list as repeats.
+const SPARE_RESULTS = 3;
 const WORST_COST = 4.5;
 const SAME_COST = 1e-6;
 const SAME_RESULT_M = 150;
@@ -16,8 +17,7 @@ export class Ranking {
   #entries;
   #near;
   #limit;
-  #results = new Map();
-  bestCost = Infinity;
+  #leaders = [];
 
   constructor(entries, near, limit) {
     this.#entries = entries;
@@ -25,45 +25,38 @@ export class Ranking {
     this.#limit = limit;
   }
 
-  add(matches) {
-    let listCost = Infinity;
-    for (const match of matches.sort((a, b) => a.bound - b.bound)) {
-      if (match.bound > Math.min(this.bestCost + COST.worstBehindBest, listCost, WORST_COST)) break;
-      this.#expand(match);
-      if (this.#results.size < this.#limit) continue;
-      listCost = Float64Array.from(this.#results.values(), ({ cost }) => cost).sort()[
-        this.#limit - 1
-      ];
+  /** Takes a query with its `candidates`, for as long as they can still make the list. */
+  add(query) {
+    const { candidates } = query;
+    while (candidates.length > 0 && candidates.peekValue() <= this.#cutoff()) {
+      const entry = this.#entries[candidates.pop()];
+      for (const parse of query.parses) {
+        const match = matchEntry(entry, query, parse);
+        if (match && match.cost <= this.#cutoff()) this.#expand(match);
+      }
     }
   }
 
-  /** What a spot adds: being out of town, and the tokens that its surroundings do not explain. */
-  #spotCost(match, spot) {
-    const { query, parse } = match;
-    let { left } = match;
-    let cost = 0;
-    let isLocated = false;
-    for (const id of match.worst > match.bound ? spot.within : []) {
-      const entry = this.#entries[id];
-      for (const name of entry.names) {
-        const context = left && matchName(entry, name, query.tokens, left, parse);
-        if (!context || context.cost >= strayCostOf(query.tokens, parse, context.used)) continue;
-        left &= ~context.used;
-        cost += COST.surroundings + Math.max(0, context.cost);
-        isLocated = true;
-      }
-    }
-    const stray = strayCostOf(query.tokens, parse, left);
-    // With a word unexplained, a doubtful name is no result at all.
-    if (stray >= COST.strayWord && !match.isSure) return Infinity;
-    if (match.entry.kind === 'place' && parse.key && !isLocated) return Infinity;
-    return cost + stray + (spot.isInTown ? 0 : COST.outOfTown);
+  #cutoff() {
+    const lastCost = this.#leaders[this.#limit + SPARE_RESULTS]?.cost ?? WORST_COST;
+    return Math.min(lastCost, this.bestCost + COST.worstBehindBest) + SAME_COST;
+  }
+
+  get bestCost() {
+    return this.#leaders[0]?.cost ?? Infinity;
   }
 
   #offer(match, spot, kind, cost) {
-    if (cost > WORST_COST || this.#results.get(spot)?.cost <= cost) return;
-    this.#results.set(spot, { match, spot, kind, cost });
-    this.bestCost = Math.min(this.bestCost, cost);
+    if (cost > this.#cutoff()) return;
+    const leaders = this.#leaders;
+    const earlier = leaders.findIndex((result) => result.spot === spot);
+    if (earlier >= 0 && leaders[earlier].cost <= cost) return;
+    if (earlier >= 0) leaders.splice(earlier, 1);
+    const metres = distanceM(spot, this.#near);
+    const isAhead = (other) =>
+      Math.abs(other.cost - cost) > SAME_COST ? other.cost < cost : other.metres <= metres;
+    leaders.splice(leaders.findLastIndex(isAhead) + 1, 0, { match, spot, kind, cost, metres });
+    leaders.length = Math.min(leaders.length, this.#limit + SPARE_RESULTS + 1);
   }
 
   #expand(match) {
@@ -72,37 +65,28 @@ export class Ranking {
       const kind = entry.kind === 'street' ? 'street' : 'place';
       for (const spot of entry.spots) {
         if (parse.key && spot.key !== parse.key) continue;
-        this.#offer(match, spot, kind, match.cost + this.#spotCost(match, spot));
+        this.#offer(match, spot, kind, match.cost + spotCost(match, spot, this.#entries));
       }
       return;
     }
     let bestFound = Infinity;
     for (const { house, cost } of housesNumbered(entry.houses, parse.key)) {
-      const spotCost = this.#spotCost(match, house);
-      bestFound = Math.min(bestFound, spotCost);
+      const added = spotCost(match, house, this.#entries);
+      bestFound = Math.min(bestFound, added);
       this.#offer(
         match,
         house,
         'house',
-        match.cost + cost + spotCost + house.isAlias * COST.strayNoise,
+        match.cost + cost + added + house.isAlias * COST.strayNoise,
       );
     }
     // «999-12» is more likely a house and a flat than one number.
     const missing = COST.missingNumber + (parse.key.includes('-') ? COST.strayMarker : 0);
     for (const spot of entry.spots) {
-      const spotCost = this.#spotCost(match, spot);
-      if (spotCost < bestFound - SAME_COST)
-        this.#offer(match, spot, 'street', match.cost + missing + spotCost);
+      const added = spotCost(match, spot, this.#entries);
+      if (added < bestFound - SAME_COST)
+        this.#offer(match, spot, 'street', match.cost + missing + added);
     }
-  }
-
-  #sorted() {
-    const metres = ({ spot }) => distanceM(spot, this.#near);
-    return [...this.#results.values()]
-      .filter(({ cost }) => cost <= this.bestCost + COST.worstBehindBest)
-      .sort((a, b) =>
-        Math.abs(a.cost - b.cost) > SAME_COST ? a.cost - b.cost : metres(a) - metres(b),
-      );
   }
 
   #offerAfter({ match, cost }, houses, behind) {
@@ -116,7 +100,7 @@ export class Ranking {
   }
 
   list() {
-    const [best, second] = this.#sorted();
+    const [best, second] = this.#leaders;
     if (!best) return [];
     // A missing number is worth listing only as a close rival for the same number.
     const isFarFetched = (result) =>
@@ -143,7 +127,8 @@ export class Ranking {
       this.#offerAfter(leader, housesContinuing(housesBeside(leader), key), behind);
     }
     const places = [];
-    for (const result of this.#sorted()) {
+    for (const result of this.#leaders) {
+      if (result.cost > best.cost + COST.worstBehindBest) break;
       const isListed = (place) =>
         place.label === result.spot.label && distanceM(place, result.spot) < SAME_RESULT_M;
       if (!isFarFetched(result) && !places.some(isListed)) places.push(placeOf(result));

@@ -132,6 +132,7 @@ export class Vocabulary {
 
   #addTypos(text, isLast, add) {
     for (const form of otherGendersOf(text)) add(this.#ids.get(form), COST.otherGender);
+
     const addSimilar = (list, typed, extra) => {
       if (typed.length < MIN_LENGTH.oneTypo) return;
       const max = text.length >= MIN_LENGTH.twoTypos ? 2 : 1;

@@ -1,9 +1,19 @@
 import { countTypos } from '../text/editDistance.js';
 
-function lettersOf(word) {
+const HEAD_LENGTH = 4;
+const MAX_TYPOS = 2;
+
+/** The set of a word's first `count` letters, as bits. */
+function lettersOf(word, count = word.length) {
   let letters = 0;
-  for (let i = 0; i < word.length; i++) letters |= 1 << (word.charCodeAt(i) & 31);
+  for (let i = Math.min(count, word.length) - 1; i >= 0; i--)
+    letters |= 1 << (word.charCodeAt(i) & 31);
   return letters;
+}
+
+function hasMoreBitsThan(bits, max) {
+  const rest = bits & (bits - 1);
+  return (max === 1 ? rest : rest & (rest - 1)) !== 0;
 }
 
 /** Finds words, known by their indexes in `words`, by their beginning or despite typos. */
@@ -11,13 +21,15 @@ export class WordList {
   #ids;
   #sorted;
   #letters;
+  #heads;
 
   constructor(words) {
     this.#ids = words
       .map((_, id) => id)
       .sort((a, b) => (words[a] < words[b] ? -1 : +(words[a] > words[b])));
     this.#sorted = this.#ids.map((id) => words[id]);
-    this.#letters = Int32Array.from(this.#sorted, lettersOf);
+    this.#letters = Int32Array.from(this.#sorted, (word) => lettersOf(word));
+    this.#heads = Int32Array.from(this.#sorted, (word) => lettersOf(word, HEAD_LENGTH + MAX_TYPOS));
   }
 
   #firstFrom(text) {
@@ -49,15 +61,14 @@ export class WordList {
 
   /** Calls `visit(id, word, { whole, prefix })` for words that begin within `max` typos of `typed`. */
   forEachSimilar(typed, max, visit) {
-    const typedLetters = lettersOf(typed);
-    const letters = this.#letters;
+    const [typedLetters, typedHead] = [lettersOf(typed), lettersOf(typed, HEAD_LENGTH)];
+    const [letters, heads, words] = [this.#letters, this.#heads, this.#sorted];
     for (let i = 0; i < letters.length; i++) {
       // A typo brings in one foreign letter at most, which rules out nearly every word at once.
-      let foreign = typedLetters & ~letters[i];
-      foreign &= foreign - 1;
-      if (max > 1) foreign &= foreign - 1;
-      if (foreign !== 0 || this.#sorted[i].length < typed.length - max) continue;
-      const typos = countTypos(typed, this.#sorted[i], max);
+      if (hasMoreBitsThan(typedLetters & ~letters[i], max)) continue;
+      if (hasMoreBitsThan(typedHead & ~heads[i], max) || words[i].length < typed.length - max)
+        continue;
+      const typos = countTypos(typed, words[i], max);
       if (typos) visit(this.#ids[i], this.#sorted[i], typos);
     }
   }

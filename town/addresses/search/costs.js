@@ -35,6 +35,7 @@ export const COST = {
   skippedSettlementType: 0.2,
   outOfOrder: 0.01,
   misplacedNumber: 0.75,
+  detachedNumber: 1,
   bareOrdinal: 0.06,
 
   // Typed words that the result does not explain.

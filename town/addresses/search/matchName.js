@@ -18,9 +18,14 @@ const tokenAt = new Int8Array(MAX_WORDS);
 const costAt = new Float64Array(MAX_WORDS);
 
 /** Takes the cheapest pair again and again. Gives the mask of the tokens used. */
-function pairUp({ words, roles }, tokens, available, parse) {
-  tokenAt.fill(-1, 0, words.length);
-  let free = available;
+function pairUp({ words, roles }, { tokens, tokensByWord }, available, parse) {
+  let fitting = 0;
+  for (let w = 0; w < words.length; w++) {
+    tokenAt[w] = -1;
+    fitting |= tokensByWord[words[w]];
+  }
+  fitting &= available;
+  let free = fitting;
   while (free) {
     let bestRank = Infinity;
     let bestCost = 0;
@@ -30,9 +35,8 @@ function pairUp({ words, roles }, tokens, available, parse) {
       if (!(free & (1 << t))) continue;
       const token = tokens[t];
       for (let w = 0; w < words.length; w++) {
-        if (tokenAt[w] >= 0) continue;
+        if (tokenAt[w] >= 0 || !(tokensByWord[words[w]] & (1 << t))) continue;
         let cost = token.matches.get(words[w]);
-        if (cost === undefined) continue;
         if (roles[w] === ROLE.type) cost *= COST.shareOnType;
         // A letter takes only what whole words have left, and noise only what it fits well.
         const isWeak = !token.isAnchor && !token.isNumber;
@@ -54,7 +58,7 @@ function pairUp({ words, roles }, tokens, available, parse) {
     costAt[bestWord] = bestCost;
     free &= ~(1 << bestToken);
   }
-  return available & ~free;
+  return fitting & ~free;
 }
 
 /** A bare number is part of a street's name only where the name has it: «2 Береговая». */
@@ -65,11 +69,11 @@ function numberCost({ roles }, w, tokens, parse) {
   const keyToken = tokenAt[key];
   if (keyToken < 0) return COST.bareOrdinal;
   const isSplitByHouse = parse.start >= 0 && t < parse.start !== keyToken < parse.start;
-  const isMisplaced =
-    w < key !== t < keyToken ||
-    hasRole(tokens[t - 1], 'house') ||
-    (w < key && tokens[t + 1]?.gap === ',');
-  return isMisplaced || isSplitByHouse ? COST.misplacedNumber : COST.bareOrdinal;
+  if (isSplitByHouse || hasRole(tokens[t - 1], 'house')) return COST.detachedNumber;
+  // «5 микрорайон» and «микрорайон 5» are both usual.
+  const isTurned = w < key !== t < keyToken && !hasRole(tokens[keyToken], 'streetType');
+  const isCutOff = t < keyToken && tokens[t + 1].gap === ',';
+  return isTurned || isCutOff ? COST.misplacedNumber : COST.bareOrdinal;
 }
 
 function skipCost(role, entry, isStillTyping) {
@@ -140,8 +144,9 @@ const isWhollyTyped = ({ roles, ownCount }) =>
   );
 
 /** { cost, used, isSure } for the name and the tokens of the mask `available`, or null. */
-export function matchName(entry, name, tokens, available, parse) {
-  const used = pairUp(name, tokens, available, parse);
+export function matchName(entry, name, query, parse, available) {
+  const { tokens } = query;
+  const used = pairUp(name, query, available, parse);
   if (used === 0) return null;
   const isPlace = entry.kind === 'place';
   const cost = isPlace

@@ -5,7 +5,7 @@ import { houseNumbersAt, isHouseDigits } from '../text/houseNumber.js';
 import { hasRole } from '../text/lexicon.js';
 import { COST } from './costs.js';
 
-const MAX_PARSES = 24;
+const MAX_PARSES = 16;
 
 const maskOf = (start, end) => (1 << end) - (1 << start);
 

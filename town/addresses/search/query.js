@@ -8,6 +8,7 @@ import { isHouseDigits } from '../text/houseNumber.js';
 import { hasRole, termOf } from '../text/lexicon.js';
 import { isLetter, isWord } from '../text/tokens.js';
 import { COST } from './costs.js';
+import { parsesOf } from './parses.js';
 
 // Sets of tokens are bit masks.
 const MAX_TOKENS = 24;
@@ -99,6 +100,13 @@ function isRegionName(tokens, index) {
   if (hasRole(previous, 'republic') && token.gap !== ',') return true;
   if (next && next.gap !== ',' && (hasRole(next, 'region') || hasRole(next, 'republic')))
     return true;
+  if (
+    index === tokens.length - 2 &&
+    isWord(next) &&
+    next.gap === ' ' &&
+    'область'.startsWith(next.text)
+  )
+    return true;
   // Official addresses put the marker first: «обл. Псковская, р-н Псковский».
   return (
     hasRole(previous, 'region') && previous.gap === ',' && token.gap !== ',' && next?.gap === ','
@@ -158,7 +166,7 @@ function chooseAnchors(tokens) {
   tokens.forEach((token, index) => (token.isAnchor = isAnchor(token, index)));
 }
 
-export function prepareQuery(reading, { vocabulary, townWords }, allowsTypos) {
+export function prepareQuery(reading, { vocabulary, townWords, match }, allowsTypos) {
   const { tokens, entrance } = takeDoorDetails(
     reading.tokens.map(({ text, gap, isNumber, ending, isOrdinal, isPiece = false }) => ({
       isPiece,
@@ -175,7 +183,7 @@ export function prepareQuery(reading, { vocabulary, townWords }, allowsTypos) {
     })),
   );
   tokens.forEach((token, index) => {
-    token.matches = vocabulary.match(token, {
+    token.matches = match(token, {
       isLast: index === tokens.length - 1,
       followsPreposition: hasRole(tokens[index - 1], 'preposition') && isWord(tokens[index - 1]),
       allowsTypos: allowsTypos && !(token.term && token.text.length < 5),
@@ -187,5 +195,7 @@ export function prepareQuery(reading, { vocabulary, townWords }, allowsTypos) {
     token.stray = token.isBackground ? 0 : Math.min(asTown, strayCost(tokens, index, vocabulary));
   });
   chooseAnchors(tokens);
-  return { tokens, entrance, cost: reading.cost };
+  const plainStreet = tokens.findIndex(({ term }) => term?.means[0] === 'улица');
+  const plainStreetMask = plainStreet < 0 ? 0 : 1 << plainStreet;
+  return { tokens, entrance, plainStreetMask, parses: parsesOf(tokens), cost: reading.cost };
 }

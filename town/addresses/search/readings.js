@@ -7,22 +7,51 @@ import { isWord, tokenize, wordToken } from '../text/tokens.js';
 import { COST } from './costs.js';
 import { onOtherLayout } from './layout.js';
 
+const MIN_KNOWN_LETTERS = 4;
+const MIN_KNOWN_SHARE = 0.6;
 const MAX_GLUED_LENGTH = 48;
 const MAX_PIECE_LENGTH = 20;
 const MAX_SHORT_PIECES = 3;
 const MIN_MISSPELT_PIECE = 5;
 const PIECE_COST = { whole: 1, short: 1.6, shortened: 1.9, misspelt: 3 };
 
-function readingsOfTexts(texts, cost) {
-  return [...new Set(texts)].flatMap((text, index) => {
-    const tokens = withLettersApart(tokenize(text));
-    const dictated = withDigits(tokens);
-    const reading = { tokens, cost: cost * (1 + index / 10) };
-    return dictated ? [reading, { tokens: dictated, cost: reading.cost + COST.reread }] : [reading];
-  });
+function knownLetters(tokens, vocabulary) {
+  const isKnown = ({ text }, index) =>
+    termOf(text) ||
+    vocabulary.knows(text) ||
+    (index === tokens.length - 1 && vocabulary.hasPrefix(text));
+  const counts = (token, index) =>
+    !token.isNumber && token.text.length > 1 && isKnown(token, index);
+  return tokens.filter(counts).reduce((sum, { text }) => sum + text.length - 1, 0);
 }
 
-export const plainReadings = (text) => readingsOfTexts([text], 0);
+/** The text as typed and on the other layout, but not where that is plainly gibberish. */
+function likelyLayouts(text, vocabulary) {
+  const readings = [...new Set([text, ...onOtherLayout(text, vocabulary)])].map(
+    (variant, index) => ({
+      tokens: withLettersApart(tokenize(variant)),
+      cost: index * COST.reread,
+    }),
+  );
+  if (readings.length === 1) return readings;
+  const known = readings.map(({ tokens }) => knownLetters(tokens, vocabulary));
+  const most = Math.max(...known);
+  const isLikely = (_, index) => most < MIN_KNOWN_LETTERS || known[index] > most * MIN_KNOWN_SHARE;
+  const signature = ({ tokens }) => tokens.map((token) => token.text).join(' ');
+  return readings
+    .filter(isLikely)
+    .filter(
+      (reading, index, all) =>
+        all.findIndex((other) => signature(other) === signature(reading)) === index,
+    );
+}
+
+export function readingsOf(text, vocabulary) {
+  return likelyLayouts(text, vocabulary).flatMap((reading) => {
+    const tokens = withDigits(reading.tokens);
+    return tokens ? [reading, { tokens, cost: reading.cost + COST.reread }] : [reading];
+  });
+}
 
 /** Cuts «улицаленина» or «драмтеатр» into words, or gives null. */
 function unglue(text, isLast, vocabulary) {
@@ -90,14 +119,13 @@ const REPAIRS = [
   [withSpacesAdded, COST.respaced],
 ];
 
-/** Readings that are worth trying only when the plain ones fit badly. */
-export function* repairedReadings(text, vocabulary) {
-  const others = readingsOfTexts(onOtherLayout(text, vocabulary), COST.reread);
-  yield* others;
-  for (const reading of [...plainReadings(text), ...others]) {
-    for (const [repair, cost] of REPAIRS) {
-      const tokens = repair(reading.tokens, vocabulary);
-      if (tokens) yield { tokens, cost: reading.cost + cost };
-    }
-  }
-}
+/** Further readings, worth trying only when the plain ones fit badly. */
+export const repairsOf = (readings, vocabulary) =>
+  readings
+    .flatMap((reading) =>
+      REPAIRS.map(([repair, cost]) => ({
+        tokens: repair(reading.tokens, vocabulary),
+        cost: reading.cost + cost,
+      })),
+    )
+    .filter(({ tokens }) => tokens);

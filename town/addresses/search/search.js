@@ -3,7 +3,7 @@ import { COST } from './costs.js';
 import { NameIndex } from './NameIndex.js';
 import { prepareQuery } from './query.js';
 import { Ranking } from './Ranking.js';
-import { plainReadings, repairedReadings } from './readings.js';
+import { readingsOf, repairsOf } from './readings.js';
 import { Vocabulary } from './Vocabulary.js';
 
 const DEFAULT_LIMIT = 8;
@@ -11,25 +11,36 @@ const MAX_QUERY_LENGTH = 200;
 // No repair can beat a result that costs less than this.
 const GOOD_COST = COST.missingNumber - 0.05;
 
+/** Readings of one query share most of their words, and each is looked up once. */
+function matchOnce(vocabulary) {
+  const known = new Map();
+  return (token, how) => {
+    const key = `${token.text} ${+token.isPiece}${+how.isLast}${+how.followsPreposition}${+how.allowsTypos}`;
+    if (!known.has(key)) known.set(key, vocabulary.match(token, how));
+    return known.get(key);
+  };
+}
+
 export function createSearch(data, { bbox }) {
   const index = new NameIndex(data);
+  const vocabulary = new Vocabulary(data);
   const town = data.entries[data.townId];
-  const language = {
-    vocabulary: new Vocabulary(data),
-    townWords: town.names.flatMap(({ words }) => words),
-  };
+  const townWords = town.names.flatMap(({ words }) => words);
   const centre = town.spots[0] ?? bboxCenter(bbox);
 
-  return function search(typed, { near, limit = DEFAULT_LIMIT } = {}) {
-    const text = typed.slice(0, MAX_QUERY_LENGTH);
+  return function search(text, { near, limit = DEFAULT_LIMIT } = {}) {
     const ranking = new Ranking(data.entries, near ?? centre, limit);
-    const consider = (readings, allowsTypos) => {
-      for (const reading of readings)
-        ranking.add(index.find(prepareQuery(reading, language, allowsTypos)));
-    };
-    const readings = plainReadings(text);
+    const language = { vocabulary, townWords, match: matchOnce(vocabulary) };
+    function consider(readings, allowsTypos) {
+      for (const reading of readings) {
+        const query = prepareQuery(reading, language, allowsTypos);
+        ranking.add(Object.assign(query, index.find(query)));
+      }
+    }
+
+    const readings = readingsOf(text.slice(0, MAX_QUERY_LENGTH), vocabulary);
     consider(readings, false);
-    if (ranking.bestCost > GOOD_COST) consider(repairedReadings(text, language.vocabulary), false);
+    if (ranking.bestCost > GOOD_COST) consider(repairsOf(readings, vocabulary), false);
     if (ranking.bestCost > GOOD_COST) consider(readings, true);
     return ranking.list();
   };

@@ -26,10 +26,12 @@ function markerOf(token) {
   return hasRole(token, 'slash') ? '/' : null;
 }
 
-/** Parts a house's letter from the marker stuck to it: «5Ак1», «5бкв12». */
+/** Parts a house's letter from the marker stuck to it: «5Ак1», «5бкв12», «5 литА». */
 export function withLettersApart(tokens) {
   return tokens.flatMap((token, index) => {
     const { text, gap } = token;
+    const [, glued] = /^лит(?:ера?)?(.)$/.exec(text) ?? [];
+    if (glued && index > 0 && !termOf(text)) return [wordToken('лит', gap), wordToken(glued, '')];
     if (!isWord(token) || index === 0 || !tokens[index + 1]?.isNumber || termOf(text)) return token;
     const followsNumber =
       tokens[index - 1].isNumber || hasRole(withTerm(tokens[index - 1]), 'letter');

@@ -35,6 +35,8 @@ const SYNONYMS = `
   вокзал station
   больница бца hospital
   святой св
+  лет летия
+  летия лет
   имени им`;
 
 const MARKERS = {

@@ -40,7 +40,15 @@ const spokenBySound = new Map(
   [...spoken].reverse().map(([word, number]) => [soundOf(word), number]),
 );
 
-const numberOf = (word) => (hasLatin(word) ? spokenBySound.get(soundOf(word)) : spoken.get(word));
+const ROMAN = /^(?=..)(x{0,3})(|i|ii|iii|iv|v|vi|vii|viii|ix)$/;
+const ROMAN_ONES = ['', 'i', 'ii', 'iii', 'iv', 'v', 'vi', 'vii', 'viii', 'ix'];
+
+function numberOf(word) {
+  if (!hasLatin(word)) return spoken.get(word);
+  const [, tens, ones] = ROMAN.exec(word) ?? [];
+  if (tens === undefined) return spokenBySound.get(soundOf(word));
+  return { value: 10 * tens.length + ROMAN_ONES.indexOf(ones), isOrdinal: true };
+}
 
 /** What may still be added to a number: less than 10 after «сорок», nothing after «двенадцать». */
 function roomAfter({ value, isOrdinal }) {

@@ -23,7 +23,11 @@ const DOUBLED = /(.)\1+/g;
 
 /** A Latin word letter by letter in Cyrillic. */
 export const spelledOut = (word) =>
-  word.replace(LATIN_SOUND, (letters) => FROM_LATIN[letters]).replace(/(?<=[аеиоу])и$/, 'й');
+  word
+    .replace(/[yj]a|ia$/g, 'я')
+    .replace(/[yj]u/g, 'ю')
+    .replace(LATIN_SOUND, (letters) => FROM_LATIN[letters])
+    .replace(/(?<=[аеиоу])и$/, 'й');
 
 export function soundOf(word) {
   return word
@@ -37,6 +41,7 @@ export function soundOf(word) {
 
 /** Every way to hear a typed word, the likeliest first. */
 export function soundsOf(word) {
+  if (!/[xjc]/.test(word)) return [soundOf(word)];
   const spellings = OTHER_HABITS.map(([letters, other]) => word.replace(letters, other));
   return [...new Set([word, ...spellings])].map(soundOf);
 }

@@ -91,7 +91,8 @@ function joinsPrevious(previous, text, gap) {
   const couldBeLetter = LETTER_ENDING.test(text);
   if (couldBeLetter ? gap === ' ' : !ORDINAL_ENDING.test(text)) return false;
   if (gap === ' ' && text === 'st') return false;
-  previous.ending = text;
+  // «5 Я. Фабрициуса» is not house 5Я.
+  previous.ending = gap === ' ' && text === 'я' ? 'ая' : text;
   previous.isOrdinal = !couldBeLetter;
   return true;
 }
