@@ -56,7 +56,7 @@ export function addHouses(catalogue, features, localities, projection) {
       key,
       base: baseOf(key),
       street,
-      streetId: entry.id,
+
       entrances: null,
     };
     twins.push(house);

@@ -73,15 +73,11 @@ export class Ranking {
     for (const { house, cost } of housesNumbered(entry.houses, parse.key)) {
       const added = spotCost(match, house, this.#entries);
       bestFound = Math.min(bestFound, added);
-      this.#offer(
-        match,
-        house,
-        'house',
-        match.cost + cost + added + house.isAlias * COST.strayNoise,
-      );
+      const forAlias = house.isAlias ? COST.secondStreet : 0;
+      this.#offer(match, house, 'house', match.cost + cost + added + forAlias);
     }
     // «999-12» is more likely a house and a flat than one number.
-    const missing = COST.missingNumber + (parse.key.includes('-') ? COST.strayMarker : 0);
+    const missing = COST.missingNumber + (parse.key.includes('-') ? COST.missingRange : 0);
     for (const spot of entry.spots) {
       const added = spotCost(match, spot, this.#entries);
       if (added < bestFound - SAME_COST)
@@ -99,43 +95,44 @@ export class Ranking {
     }
   }
 
-  list() {
+  #offerHousesAfterLeaders() {
     const [best, second] = this.#leaders;
-    if (!best) return [];
-    // A missing number is worth listing only as a close rival for the same number.
-    const isFarFetched = (result) =>
-      isMissingNumber(result) &&
-      (result.match.parse.key !== best.match.parse.key ||
-        result.cost > best.cost + COST.missingBehindBest);
     const { key } = best.match.parse;
-    if (!key)
-      this.#offerAfter(
-        best,
-        housesBeside(best).filter(({ isAlias }) => !isAlias),
-        COST.houseOfStreet,
-      );
-    if (isMissingNumber(best)) {
-      this.#offerAfter(
-        best,
-        housesNearest(housesBeside(best), key).slice(0, NEAREST_NUMBERS),
-        COST.nearbyNumber,
-      );
+    if (!key) {
+      const houses = housesBeside(best).filter(({ isAlias }) => !isAlias);
+      this.#offerAfter(best, houses, COST.houseOfStreet);
+      return;
     }
-    for (const leader of key ? [best, second] : []) {
-      if (leader?.match.parse.key !== key || isFarFetched(leader)) continue;
+    if (isMissingNumber(best)) {
+      const nearest = housesNearest(housesBeside(best), key).slice(0, NEAREST_NUMBERS);
+      this.#offerAfter(best, nearest, COST.nearbyNumber);
+    }
+    for (const leader of [best, second]) {
+      if (leader?.match.parse.key !== key || isFarFetched(leader, best)) continue;
       const behind = isMissingNumber(leader) ? 2 * COST.nearbyNumber : COST.longerNumber;
       this.#offerAfter(leader, housesContinuing(housesBeside(leader), key), behind);
     }
+  }
+
+  list() {
+    const [best] = this.#leaders;
+    if (!best) return [];
+    this.#offerHousesAfterLeaders();
     const places = [];
     for (const result of this.#leaders) {
-      if (result.cost > best.cost + COST.worstBehindBest) break;
       const isListed = (place) =>
         place.label === result.spot.label && distanceM(place, result.spot) < SAME_RESULT_M;
-      if (!isFarFetched(result) && !places.some(isListed)) places.push(placeOf(result));
-      if (places.length >= this.#limit) break;
+      if (!isFarFetched(result, best) && !places.some(isListed)) places.push(placeOf(result));
     }
-    return places;
+    return places.slice(0, this.#limit);
   }
+}
+
+/** A missing number is worth listing only as a close rival for the same number. */
+function isFarFetched(result, best) {
+  const behind = result.cost - best.cost;
+  if (!isMissingNumber(result)) return behind > COST.worstBehindBest;
+  return behind > COST.missingBehindBest || result.match.parse.key !== best.match.parse.key;
 }
 
 const isMissingNumber = ({ kind, match }) => kind === 'street' && match.parse.key !== null;

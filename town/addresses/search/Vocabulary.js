@@ -7,7 +7,7 @@ import { asCyrillic, hasLatin } from '../text/tokens.js';
 import { COST } from './costs.js';
 import { WordList } from './WordList.js';
 
-const MIN_LENGTH = { oneTypo: 3, typoInPrefix: 4, twoTypos: 7, misspeltTerm: 4 };
+const MIN_LENGTH = { oneTypo: 3, typoInPrefix: 4, twoTypos: 7, misspeltTerm: 4, surname: 4 };
 const MAX_WORD_LENGTH = 32;
 const COST_PER_LETTER = 0.002;
 
@@ -33,7 +33,6 @@ export class Vocabulary {
   #isStreetKey;
 
   constructor({ words, sounds, entries }) {
-    this.words = words;
     this.#ids = new Map(words.map((word, id) => [word, id]));
     this.#spellings = new WordList(words);
     this.#sounds = new WordList(sounds);
@@ -51,6 +50,10 @@ export class Vocabulary {
   /** Has the word as it stands or, for a Latin one, transliterated. */
   knows(word) {
     return this.has(word) || (hasLatin(word) && this.#sounds.idsOf(soundOf(word)).length > 0);
+  }
+
+  namesStreet(word) {
+    return this.#isStreetKey[this.#ids.get(word)] === 1;
   }
 
   hasPrefix(text) {
@@ -81,18 +84,17 @@ export class Vocabulary {
     };
     const { text, term } = token;
     if (text.length > MAX_WORD_LENGTH) return matches;
-    const ownId = this.#ids.get(text);
-    add(ownId, 0);
+    add(this.#ids.get(text), 0);
     if (token.isNumber) return matches;
     for (const word of term?.means ?? []) add(this.#ids.get(word), 0);
 
     const namesStreet = hasLatin(text)
       ? this.#addTransliterations(text, add)
-      : this.#isStreetKey[ownId];
+      : this.namesStreet(text);
     // Once a word names a street as it stands, a looser reading of it is a different street.
     const addLoosely = (id, cost) => add(id, cost + (namesStreet ? COST.besideExactName : 0));
-    if (!token.isPiece || isLast || text.length !== 2 || term)
-      this.#addLongerWords(text, isLast, addLoosely);
+    const isScrap = token.isPiece && text.length === 2 && !isLast && !term;
+    if (!isScrap) this.#addLongerWords(text, isLast, addLoosely);
     const russian = hasLatin(text) ? spelledOut(text) : text;
     const idsOf = (form) =>
       hasLatin(text) ? this.#sounds.idsOf(soundOf(form)) : [this.#ids.get(form)];
@@ -100,8 +102,9 @@ export class Vocabulary {
       if (followsPreposition) add(id, 0);
       else addLoosely(id, COST.inflected);
     }
-    for (const id of text.length > 3 ? idsOf(genitiveOf(russian)) : [])
-      addLoosely(id, COST.inflected);
+    if (text.length >= MIN_LENGTH.surname) {
+      for (const id of idsOf(genitiveOf(russian))) addLoosely(id, COST.inflected);
+    }
     if (allowsTypos || (matches.size === 0 && !term)) this.#addTypos(text, isLast, add);
     return matches;
   }
@@ -135,11 +138,12 @@ export class Vocabulary {
 
     const addSimilar = (list, typed, extra) => {
       if (typed.length < MIN_LENGTH.oneTypo) return;
-      const max = text.length >= MIN_LENGTH.twoTypos ? 2 : 1;
+      const max = typed.length >= MIN_LENGTH.twoTypos ? 2 : 1;
       const mayBeUnfinished = isLast && typed.length >= MIN_LENGTH.typoInPrefix;
       list.forEachSimilar(typed, max, (id, word, { whole, prefix }) => {
         if (whole === 0) add(id, COST.byEar);
-        else if (whole <= max && word.length > 3) add(id, typoCost(typed, word, whole) + extra);
+        else if (whole <= max && word.length > MIN_LENGTH.oneTypo)
+          add(id, typoCost(typed, word, whole) + extra);
         if (mayBeUnfinished && prefix <= 1) add(id, COST.typo + COST.unfinished + extra);
       });
     };

@@ -56,6 +56,8 @@ export const COST = {
   shortNumber: 0.2,
   otherSeparator: 0.3,
   ordinalHouse: 0.5,
+  secondStreet: 0.01,
+  missingRange: 0.3,
 
   // Other readings of the query.
   reread: 0.02,

@@ -2,7 +2,7 @@
 // is tried. A parse is { key, start, end, rest, flatIndex, cost }: the number's key (null for none) and
 // its tokens, the mask of all other tokens, and the index of a number that may be a flat's.
 import { houseNumbersAt, isHouseDigits } from '../text/houseNumber.js';
-import { hasRole } from '../text/lexicon.js';
+import { hasAnyRole, hasRole } from '../text/lexicon.js';
 import { COST } from './costs.js';
 
 const MAX_PARSES = 16;
@@ -12,7 +12,7 @@ const maskOf = (start, end) => (1 << end) - (1 << start);
 function continuesNumber(tokens, index) {
   if (tokens[index].gap === '/') return tokens[index - 1].isNumber || tokens[index - 1].gap === '';
   const marker = tokens[index - 1];
-  const isMarked = ['block', 'building', 'slash'].some((role) => hasRole(marker, role));
+  const isMarked = hasAnyRole(marker, ['block', 'building', 'slash']);
   return (
     isMarked && index > 1 && (tokens[index - 2].isNumber || tokens[index - 2].text.length === 1)
   );

@@ -3,7 +3,8 @@ import { COST } from './costs.js';
 import { NameIndex } from './NameIndex.js';
 import { prepareQuery } from './query.js';
 import { Ranking } from './Ranking.js';
-import { readingsOf, repairsOf } from './readings.js';
+import { readingsOf } from './readings.js';
+import { repairsOf } from './repairs.js';
 import { Vocabulary } from './Vocabulary.js';
 
 const DEFAULT_LIMIT = 8;

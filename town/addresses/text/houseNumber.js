@@ -1,6 +1,6 @@
 // A house number's key is one spelling for all of its forms: «29к2» for «29 корпус 2», «5б» for
 // «5 литера Б», «17с1», «31/2», «вл2». Numbers parted by a dash or a space give «6-8».
-import { hasRole, termOf, withTerm } from './lexicon.js';
+import { hasAnyRole, hasRole, termOf, withTerm } from './lexicon.js';
 import { soundOf } from './sound.js';
 import { asCyrillic, hasLatin, isLetter, isWord, tokenize, wordToken } from './tokens.js';
 
@@ -36,9 +36,7 @@ export function withLettersApart(tokens) {
     const followsNumber =
       tokens[index - 1].isNumber || hasRole(withTerm(tokens[index - 1]), 'letter');
     const marker = wordToken(text.slice(1), ' ');
-    const isMarker = ['block', 'building', 'flat', 'entrance'].some((role) =>
-      hasRole(withTerm(marker), role),
-    );
+    const isMarker = hasAnyRole(withTerm(marker), ['block', 'building', 'flat', 'entrance']);
     return followsNumber && isMarker ? [wordToken(text[0], gap), marker] : token;
   });
 }

@@ -34,6 +34,8 @@ const SYNONYMS = `
   железнодорожный жд railway train
   вокзал station
   больница бца hospital
+  родильный роддом
+  перинатальный роддом
   святой св
   лет летия
   летия лет
@@ -106,3 +108,6 @@ export function termOf(word) {
 export const withTerm = (token) => ({ ...token, term: termOf(token.text) });
 
 export const hasRole = (token, role) => token?.term?.roles.has(role) === true;
+
+export const hasAnyRole = (token, roles) =>
+  token?.term !== undefined && roles.some((role) => token.term.roles.has(role));

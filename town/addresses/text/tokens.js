@@ -15,6 +15,7 @@ const TO_LATIN = twinsOf(CYRILLIC_TWINS, LATIN_TWINS);
 const ACCENTED = { ё: 'е', ë: 'e', š: 'sh', ŝ: 'sh', ž: 'zh', č: 'ch', â: 'ya', û: 'yu', è: 'e' };
 const ACCENTED_LETTER = new RegExp(`[${Object.keys(ACCENTED).join('')}]`, 'g');
 const INVISIBLE = /[\p{M}\p{Cf}]|(?<=\p{L})['’`ʹʺ]+(?=\p{L})/gu;
+const GLUED_ENDING = /(?<=\d-?)й(?=[а-я])/g;
 const TOKEN = /([^\p{L}\d]*)(\d+|\p{L}+)/gu;
 
 const CONTRACTIONS = new Set(
@@ -29,6 +30,9 @@ export const hasLatin = (text) => /[a-z]/i.test(text);
 export const hasCyrillic = (text) => /[а-яё]/i.test(text);
 export const isLetter = (token) => token?.isNumber === false && token.text.length === 1;
 export const isWord = (token) => token?.isNumber === false && token.text.length > 1;
+
+/** No comma parts the token from the one before it. */
+export const runsOn = (token) => token !== undefined && token.gap !== ',';
 
 export const wordToken = (text, gap) => ({
   text,
@@ -69,6 +73,7 @@ function fold(text) {
     .normalize('NFKC')
     .replace(INVISIBLE, '')
     .toLowerCase()
+    .replace(GLUED_ENDING, 'й ')
     .replace(ACCENTED_LETTER, (letter) => ACCENTED[letter]);
 }
 
