@@ -5,20 +5,19 @@ import Button from '../../components/Button';
 import EmptyState from '../../components/EmptyState';
 import { t } from '../../constants/i18n';
 import { reportCrash } from '../../platform/crashReports';
+import useDispatcher from '../ride/useDispatcher';
 import { heldActiveOrders, routeToOrder } from './orderRoute';
 
 function Crashed({ resetErrorBoundary: restart }) {
   const [order] = heldActiveOrders();
+  const call = useDispatcher();
   return (
     <EmptyState icon="warning-outline" title={t('crash.title')} text={t('crash.text')}>
-      {order && (
-        <Button title={t('crash.toOrder')} onPress={() => restart(routeToOrder(order.id))} />
-      )}
       <Button
-        kind={order ? 'outline' : 'primary'}
-        title={t('crash.toMap')}
-        onPress={() => restart(null)}
+        title={t(order ? 'crash.toOrder' : 'crash.toMap')}
+        onPress={() => restart(order && routeToOrder(order.id))}
       />
+      {call && <Button kind="outline" icon="call-outline" {...call} />}
     </EmptyState>
   );
 }

@@ -44,7 +44,13 @@ export default function Chat({ route: { params } }) {
     <Screen
       title={[t('chat.title'), order?.driver?.name].filter(Boolean).join(' · ')}
       scrolls={false}
-      footer={<ChatComposer orderId={orderId} isClosed={Boolean(order) && !canChat(order)} />}
+      footer={
+        <ChatComposer
+          key={orderId}
+          orderId={orderId}
+          isClosed={Boolean(order) && !canChat(order)}
+        />
+      }
     >
       {!isOnline && <OfflineBanner detail={t('chat.offline')} style={styles.banner} />}
       {messages.length > 0 ? list : <Loaded query={chat}>{() => list}</Loaded>}

@@ -48,7 +48,7 @@ export default function Profile({ navigation }) {
       </Panel>
       <Panel flush>
         <Row
-          icon="bookmark-outline"
+          icon="star-outline"
           title={t('templates.title')}
           onPress={() => navigation.navigate('Templates')}
         />

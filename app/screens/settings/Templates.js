@@ -33,7 +33,7 @@ export default function Templates({ navigation }) {
   const renderTemplate = (template) => (
     <View key={template.id} style={styles.template}>
       <Row
-        icon="bookmark-outline"
+        icon="star-outline"
         title={template.name}
         detail={describe(template)}
         trailing={null}
@@ -66,7 +66,7 @@ export default function Templates({ navigation }) {
             </ScrollView>
           ) : (
             <EmptyState
-              icon="bookmark-outline"
+              icon="star-outline"
               title={t('templates.emptyTitle')}
               text={t('templates.emptyText')}
             />

@@ -16,9 +16,9 @@ import RatingForm from './RatingForm';
 import Receipt, { hasBill } from './Receipt';
 import useRatingForm from './useRatingForm';
 
-export default function TripSummary({ navigation, route: { params } }) {
-  const trip = useTrip(params.orderId);
-  const form = useRatingForm(params.orderId, trip.data);
+function Summary({ orderId, navigation }) {
+  const trip = useTrip(orderId);
+  const form = useRatingForm(orderId, trip.data);
   const isOnline = useIsOnline();
 
   const footer = (
@@ -57,4 +57,9 @@ export default function TripSummary({ navigation, route: { params } }) {
       <LeaveGuard when={form.isStarted} />
     </Screen>
   );
+}
+
+// A tapped alert may point the open screen at another order, which must not inherit the rating.
+export default function TripSummary({ navigation, route: { params } }) {
+  return <Summary key={params.orderId} orderId={params.orderId} navigation={navigation} />;
 }
