@@ -1,14 +1,15 @@
 import { amountDue } from '../../rules/payment.js';
+import { describeCar } from '../constants/carText';
 import { formatMoney } from '../constants/format';
 import { t } from '../constants/i18n';
 import { messageText } from '../constants/messageText';
 
-const describeCar = ({ driver }) => driver && `${driver.color} ${driver.carModel}, ${driver.plate}`;
+const carOf = ({ driver }) => describeCar(driver);
 const describeDue = (order) => formatMoney(amountDue(order));
 
 const BODIES = {
-  assigned: describeCar,
-  arrived: describeCar,
+  assigned: carOf,
+  arrived: carOf,
   completed: ({ finalFare }) => formatMoney(finalFare),
   unpaid: describeDue,
   cancelled: ({ destination }) => destination.label,

@@ -57,7 +57,7 @@ test('a ride alerts once at each step that matters, however often it is edited',
   for (const status of [...statuses, 'completed']) update({ status });
 
   expect(titles()).toEqual(['A car has been found', 'Your car has arrived', 'Trip completed']);
-  expect(notifier.show.mock.calls[1][0].body).toBe('White Lada Vesta, А001АА');
+  expect(notifier.show.mock.calls[1][0].body).toBe('Lada Vesta, White · А001АА');
 });
 
 test('what the rider knew before a restart, and a late frame, are no news', async () => {

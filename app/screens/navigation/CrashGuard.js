@@ -1,5 +1,6 @@
 import { useState } from 'react';
 import { ErrorBoundary } from 'react-error-boundary';
+import { StyleSheet } from 'react-native';
 
 import Button from '../../components/Button';
 import EmptyState from '../../components/EmptyState';
@@ -16,8 +17,9 @@ function Crashed({ resetErrorBoundary: restart }) {
       <Button
         title={t(order ? 'crash.toOrder' : 'crash.toMap')}
         onPress={() => restart(order && routeToOrder(order.id))}
+        style={styles.button}
       />
-      {call && <Button kind="outline" icon="call-outline" {...call} />}
+      {call && <Button kind="outline" icon="call-outline" style={styles.button} {...call} />}
     </EmptyState>
   );
 }
@@ -37,3 +39,5 @@ export default function CrashGuard({ children }) {
     </ErrorBoundary>
   );
 }
+
+const styles = StyleSheet.create({ button: { alignSelf: 'stretch' } });

@@ -11,6 +11,7 @@ import Panel from '../../components/Panel';
 import RouteSummary from '../../components/RouteSummary';
 import Row from '../../components/Row';
 import Screen from '../../components/Screen';
+import { describeCar } from '../../constants/carText';
 import { formatDateTime } from '../../constants/dates';
 import { t } from '../../constants/i18n';
 import { tariffName } from '../../constants/tariffs';
@@ -35,7 +36,7 @@ function Journey({ order }) {
       <RouteSummary trip={order} />
       <Row
         title={[tariffName(tariff), driver?.name].filter(Boolean).join(' · ')}
-        detail={driver && `${driver.color} ${driver.carModel}, ${driver.plate}`}
+        detail={driver && describeCar(driver)}
         trailing={<CarPicture tariff={tariff} width={76} />}
       />
     </Panel>

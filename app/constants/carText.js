@@ -1,0 +1,1 @@
+export const describeCar = ({ carModel, color, plate }) => `${carModel}, ${color} · ${plate}`;
