@@ -13,7 +13,7 @@ export function buildLandmarkTable(graph, candidates) {
   const stateCount = graph.firstMove.length - 1;
   const backwards = reversed(graph);
   const table = new Int32Array(stateCount * COLUMNS);
-  const queue = new FlatQueue(graph.moveTo.length + 1, Int32Array);
+  const queue = new FlatQueue();
 
   // Each landmark is the candidate farthest from those before it, which spreads them round the rim.
   let remoteness = costsFrom(graph, candidates[0], queue);

@@ -5,8 +5,6 @@ import { COLUMNS, UNREACHED } from './landmarks.js';
 /** The cost of entering a pocket that the trip does not end in: a last resort, not a short cut. */
 export const SHORT_CUT_COST = 30 * 60 * 1000;
 
-const START_MOVES = 10_000;
-
 /**
  * Gives cheapest(starts, ends). Each is [{ state, share }]: a spot that far along a state's arc.
  * The result is { cost, start, end, moves }, with no moves if the end lies ahead on the same arc.
@@ -21,8 +19,8 @@ export function createSearch(graph) {
   const cameBy = new Int32Array(stateCount);
   const reached = new Int32Array(stateCount);
   const goal = new Int32Array(COLUMNS);
-  // A move is queued when its state is settled, and a few of them from the starts too.
-  const queue = new FlatQueue(moveTo.length + START_MOVES, Int32Array);
+  // Untyped, like address search's queue: mixing the two kinds makes V8 run routes 3× slower.
+  const queue = new FlatQueue();
   let reachedCount = 0;
   let endPocket = 0;
 
