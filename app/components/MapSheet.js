@@ -23,17 +23,17 @@ function Handle() {
 }
 
 /**
- * A sheet over a map. At rest it shows `children`; pulled up, also `more`. `renderMap` gets the
- * padding that the sheet and the `top` bar cover. The ref's `reveal()` brings `more` into view.
+ * A sheet over a map. At rest it shows `children`; pulled up, also `more`. `renderMap` gets the map’s
+ * `height` and the `padding` that the sheet and the `top` bar cover. The ref's `reveal()` shows the start or end of `more`.
  */
 export default function MapSheet({ ref, renderMap, top, footer, isTab, more, children }) {
   const insets = useSafeAreaInsets();
-  const sheet = useRef(null);
   const scroller = useRef(null);
-  const wantsMore = useRef(false);
+  const partToShow = useRef(null);
   const [areaHeight, setAreaHeight] = useState(0);
   const [restHeight, setRestHeight] = useState(0);
   const [moreHeight, setMoreHeight] = useState(0);
+  const [topHeight, setTopHeight] = useState(0);
   const [isRaised, setRaised] = useState(false);
 
   const topPadding = insets.top + TOP_BAR_HEIGHT;
@@ -44,26 +44,28 @@ export default function MapSheet({ ref, renderMap, top, footer, isTab, more, chi
     () => [...new Set([resting, raised].map((height) => Math.max(height, HANDLE_HEIGHT)))],
     [resting, raised],
   );
-  const padding = useMemo(() => ({ top: topPadding, bottom: resting }), [topPadding, resting]);
+  const padding = { top: Math.max(topPadding, insets.top + topHeight), bottom: resting };
 
   const raise = () => setRaised(true);
-  const scrollToMore = () => scroller.current?.scrollTo({ y: restHeight });
+  const scrollTo = (part) =>
+    part === 'end'
+      ? scroller.current?.scrollToEnd()
+      : scroller.current?.scrollTo({ y: restHeight });
 
   useImperativeHandle(ref, () => ({
     raise,
-    lower: () => setRaised(false),
-    reveal() {
+    reveal(part = 'start') {
       // The content is locked in place until the sheet is fully up.
-      wantsMore.current = !isRaised;
-      if (isRaised) scrollToMore();
+      if (isRaised || snapPoints.length === 1) scrollTo(part);
+      else partToShow.current = part;
       raise();
     },
   }));
 
   function settle(index) {
     if (snapPoints.length > 1) setRaised(index > 0);
-    if (wantsMore.current && index > 0) scrollToMore();
-    wantsMore.current = false;
+    if (partToShow.current && index > 0) scrollTo(partToShow.current);
+    partToShow.current = null;
   }
 
   return (
@@ -73,10 +75,14 @@ export default function MapSheet({ ref, renderMap, top, footer, isTab, more, chi
         // A covered screen measures nothing, and should come back as it was.
         onLayout={(event) => heightOf(event) > 0 && setAreaHeight(heightOf(event))}
       >
-        {restHeight > 0 && areaHeight > 0 && renderMap(padding)}
-        <View style={[styles.top, { top: insets.top }]}>{top}</View>
+        {restHeight > 0 && areaHeight > 0 && renderMap({ padding, height: areaHeight })}
+        <View
+          style={[styles.top, { top: insets.top }]}
+          onLayout={(event) => setTopHeight(heightOf(event))}
+        >
+          {top}
+        </View>
         <BottomSheet
-          ref={sheet}
           index={isRaised ? snapPoints.length - 1 : 0}
           snapPoints={snapPoints}
           onChange={settle}

@@ -7,13 +7,21 @@ import Touch from './Touch';
 const STRIPES = { info: colors.accent, success: colors.success, danger: colors.danger };
 
 /** `tone` is info, success or danger. `actions` are `{title, onPress}`; falsy ones are left out. */
-export default function Notice({ text, tone = 'info', actions = [], style }) {
+export default function Notice({ text, note, tone = 'info', actions = [], style }) {
   const offered = actions.filter(Boolean);
   return (
     <View style={[styles.notice, { borderLeftColor: STRIPES[tone] }, style]}>
-      <AppText role="alert" aria-live="polite" style={styles.text}>
-        {text}
-      </AppText>
+      <View style={styles.text}>
+        <AppText role="alert" aria-live="polite">
+          {text}
+        </AppText>
+        {/* Outside the live region, since a note may tick every second. */}
+        {note && (
+          <AppText variant="caption" tone="secondary">
+            {note}
+          </AppText>
+        )}
+      </View>
       {offered.length > 0 && (
         <View style={styles.actions}>
           {offered.map(({ title, onPress }) => (

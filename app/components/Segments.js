@@ -30,7 +30,7 @@ export default function Segments({ options, value, onChange, label, role = 'tab'
               {option.title}
             </AppText>
             {option.detail ? (
-              <AppText variant="caption" tone="secondary">
+              <AppText variant="caption" tone="secondary" centred>
                 {option.detail}
               </AppText>
             ) : null}
@@ -49,6 +49,7 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     justifyContent: 'center',
     paddingHorizontal: space.s,
+    paddingVertical: space.xs,
     borderRadius: radii.control,
     borderWidth: 1,
     borderColor: 'transparent',

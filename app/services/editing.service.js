@@ -1,4 +1,4 @@
-import { queryOptions, useMutation } from '@tanstack/react-query';
+import { useMutation, useQuery } from '@tanstack/react-query';
 
 import { randomId } from '../platform/randomId';
 import { http, withRequestKey } from './http';
@@ -12,35 +12,37 @@ function catchUp(id, error) {
 }
 
 /** The order as it would be after `change`, with the lock that holds that price. */
-export const previewQuery = ({ id, version }, change) =>
-  queryOptions({
+export const usePreview = ({ id, version }, change) =>
+  useQuery({
     queryKey: ['preview', id, version, change],
     queryFn: () =>
       http
         .post(`/v1/orders/${id}/preview`, { version, ...change })
         .catch((error) => catchUp(id, error)),
+    enabled: change !== null,
     staleTime: Infinity,
     // In a trip the price depends on where the car is, so an unused preview is not kept.
     gcTime: 0,
   });
 
 /** `send(change)` edits the order as the screen shows it; `retry()` repeats that very request. */
-export function useOrderEdit({ id, version }, { onSuccess, onError } = {}) {
+export function useOrderEdit({ id, version }, onUpdated) {
   const mutation = useMutation({
     mutationFn: ({ body, key }) =>
       http
         .patch(`/v1/orders/${id}`, body, withRequestKey(key))
         .then(rememberOrder, (error) => catchUp(id, error)),
-    onError: (error) => error.code === 'fare_changed' && refetchSubjects('town', 'preview'),
+    onSuccess: onUpdated,
+    onError: (error) => error.code === 'fare_changed' && refetchSubjects('preview'),
   });
-  const start = (request) => mutation.mutate(request, { onSuccess, onError });
 
   return {
-    send: (change) => start({ body: { version, ...change }, key: randomId() }),
-    retry: () => start(mutation.variables),
+    send: (change) => mutation.mutate({ body: { version, ...change }, key: randomId() }),
+    retry: () => mutation.mutate(mutation.variables),
     reset: mutation.reset,
     sent: mutation.variables?.body,
     isSending: mutation.isPending,
+    isDone: mutation.isSuccess,
     refusal: mutation.error?.isRefusal ? mutation.error : null,
     isUnconfirmed: mutation.isError && !mutation.error.isRefusal,
   };

@@ -3,7 +3,7 @@ import { useMutation, useQuery } from '@tanstack/react-query';
 import { randomId } from '../platform/randomId';
 import { changeDraft, useDraftStore } from '../stores/draft.store';
 import { http, withRequestKey } from './http';
-import { heldActiveIds, rememberOrder } from './orderCache';
+import { heldActiveIds, heldOrder, rememberOrder } from './orderCache';
 import { reloadActiveOrders } from './orders.service';
 import { refetchSubjects } from './queryCache';
 
@@ -36,29 +36,37 @@ export const useQuote = (trip) =>
   });
 
 async function sendOrder(fields) {
+  const earlier = useDraftStore.getState().attempt;
+  const attempt = earlier ?? { key: randomId(), knownIds: heldActiveIds() };
   // The key is on disk before the request leaves, and is reused until the outcome is known.
-  const attempt = useDraftStore.getState().attempt ?? {
-    key: randomId(),
-    knownIds: heldActiveIds(),
-  };
   await changeDraft({ attempt });
   const body = { ...fields, ...routeBody(fields) };
-  const { orders } = await http.post('/v1/orders', body, withRequestKey(attempt.key));
-  return orders.map(rememberOrder);
+  const { orders } = await http
+    .post('/v1/orders', body, withRequestKey(attempt.key))
+    .catch((error) => recover(error, attempt, Boolean(earlier)));
+  const placed = orders.map(rememberOrder);
+  // A repeated request is answered with the orders as they were at first.
+  if (earlier) refetchSubjects('activeOrders');
+  refetchSubjects('recent', 'history', 'rider', 'bonuses');
+  return placed;
 }
 
-async function settleRefusal({ code, isRefusal, status }) {
-  // These are given before the key is looked at, so an earlier try may still have gone through.
-  if (!isRefusal || [400, 401, 429].includes(status)) return;
-  if (code === 'fare_changed') await refetchSubjects('town', 'quote');
-  // An earlier try with this key went through, so its order should be among the active ones.
-  if (code === 'key_reused') await reloadActiveOrders().catch(() => {});
-  else await changeDraft({ attempt: null });
+/** Active orders that were not there when the attempt began: it went through, reply or no reply. */
+export const ordersPlacedBy = ({ knownIds }, activeOrders) =>
+  activeOrders.filter(({ id }) => !knownIds.includes(id));
+
+// These are given before the key is looked at, so they say nothing about an earlier try.
+const EARLY_REFUSALS = [400, 401, 413, 429];
+
+async function recover(error, attempt, isRepeat) {
+  if (!error.isRefusal || (isRepeat && EARLY_REFUSALS.includes(error.status))) throw error;
+  if (error.code === 'key_reused') {
+    const orders = ordersPlacedBy(attempt, (await reloadActiveOrders()).map(heldOrder));
+    if (orders.length > 0) return { orders };
+  }
+  await changeDraft({ attempt: null });
+  if (error.code === 'fare_changed') await refetchSubjects('town', 'quote');
+  throw error;
 }
 
-export const usePlaceOrder = () =>
-  useMutation({
-    mutationFn: sendOrder,
-    onSuccess: () => void refetchSubjects('recent', 'history', 'rider', 'bonuses'),
-    onError: settleRefusal,
-  });
+export const usePlaceOrder = () => useMutation({ mutationFn: sendOrder });

@@ -1,12 +1,21 @@
 import { useMutation } from '@tanstack/react-query';
 
+import { CODE_RESEND_S } from '../../rules/limits.js';
 import { keepTokens, useSessionStore } from '../stores/session.store';
 import { http } from './http';
 import { clearLocalData, endSession } from './localData';
 import { queryClient } from './queryCache';
 
-export const useRequestCode = () =>
-  useMutation({ mutationFn: (phone) => http.post('/v1/auth/code', { phone }) });
+async function requestCode(phone) {
+  const { resendInS } = await http.post('/v1/auth/code', { phone }).catch((error) => {
+    // A code went out moments ago, before a lost reply or a restart, and it is still good.
+    if (error.retryAfterS <= CODE_RESEND_S) return { resendInS: error.retryAfterS };
+    throw error;
+  });
+  return { resendAt: Date.now() + resendInS * 1000 };
+}
+
+export const useRequestCode = () => useMutation({ mutationFn: requestCode });
 
 export const useSignIn = () =>
   useMutation({

@@ -9,7 +9,7 @@ const NO_TRIP = {
   wishes: NO_WISHES,
   cardId: null,
   cars: 1,
-  // `{price, routeKey}`: an offer holds for the route that it was made on.
+  // `{gap, routeKey}`: how far the offer is from the estimate, on the route that it was made for.
   offer: null,
 };
 
@@ -33,7 +33,11 @@ export const changeDraft = (changes) =>
 
 export const choosePickup = (pickup) => changeDraft({ pickup, pickupSource: 'rider' });
 
-export const releasePickup = () => changeDraft(NO_PICKUP);
+// The phone's own doing, so it does not count as the rider touching the draft.
+export const fillPickup = (pickup, pickupSource) =>
+  useDraftStore.setState({ pickup, pickupSource });
+
+export const releasePickup = () => useDraftStore.setState(NO_PICKUP);
 
 export const clearDraft = () => changeDraft({ ...NO_PICKUP, ...NO_TRIP, attempt: null });
 
@@ -52,11 +56,11 @@ export function prefillDraft({ pickup, stops, destination, tariff, wishes, payme
 
 const DRAFT_LIFE_MS = 30 * 60_000;
 
-/** At launch: yesterday's pickup and wishes must not slip into today's order. */
+/** Yesterday's pickup and wishes must not slip into today's order. */
 export function dropAbandonedDraft() {
-  const { attempt, changedAt, destination, pickupSource } = useDraftStore.getState();
-  if (attempt) return;
+  const { attempt, changedAt, destination, pickup, pickupSource } = useDraftStore.getState();
+  if (attempt && destination) return;
   const isRecent = Math.abs(Date.now() - changedAt) < DRAFT_LIFE_MS;
   if (!isRecent) clearDraft();
-  else if (!destination && pickupSource !== 'rider') releasePickup();
+  else if (!pickup || (!destination && pickupSource !== 'rider')) releasePickup();
 }

@@ -6,7 +6,7 @@ import Button from '../../components/Button';
 import EmptyState from '../../components/EmptyState';
 import { t } from '../../constants/i18n';
 import { reportCrash } from '../../platform/crashReports';
-import useDispatcher from '../ride/useDispatcher';
+import useDispatcher from '../ride/parts/useDispatcher';
 import { heldActiveOrders, routeToOrder } from './orderRoute';
 
 function Crashed({ resetErrorBoundary: restart }) {

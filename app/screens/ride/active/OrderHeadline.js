@@ -1,0 +1,46 @@
+import { useEffect } from 'react';
+import { AccessibilityInfo, Platform, StyleSheet, View } from 'react-native';
+
+import AppText from '../../../components/AppText';
+import Badge from '../../../components/Badge';
+import Spinner from '../../../components/Spinner';
+import { t } from '../../../constants/i18n';
+import { tariffName } from '../../../constants/tariffs';
+import { space } from '../../../constants/theme';
+import Countdown from './Countdown';
+
+const COUNTDOWN_CAPTIONS = { assigned: 'toPickup', arriving: 'toPickup', in_trip: 'toDestination' };
+
+export default function OrderHeadline({ order }) {
+  const headline = t(`active.headline.${order.status}`);
+  const caption = COUNTDOWN_CAPTIONS[order.status];
+
+  // iOS has no live regions.
+  useEffect(() => {
+    if (Platform.OS === 'ios') AccessibilityInfo.announceForAccessibility(headline);
+  }, [headline]);
+
+  return (
+    <View style={styles.headline}>
+      <View style={styles.texts}>
+        <AppText role="heading" aria-live="polite" variant="section">
+          {headline}
+        </AppText>
+        <View style={styles.facts}>
+          <Badge title={tariffName(order.tariff)} />
+          <AppText variant="caption" tone="hint">
+            {t('active.number', { number: order.number })}
+          </AppText>
+        </View>
+      </View>
+      {order.status === 'searching' && <Spinner size="large" />}
+      {caption && <Countdown orderId={order.id} caption={t(`active.${caption}`)} />}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  headline: { minHeight: 52, flexDirection: 'row', alignItems: 'center', gap: space.m },
+  texts: { flex: 1, gap: space.xs },
+  facts: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: space.s },
+});

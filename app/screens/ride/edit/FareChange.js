@@ -1,0 +1,79 @@
+import { StyleSheet, View } from 'react-native';
+
+import { WISH_SURCHARGES } from '../../../../rules/fare.js';
+import AppText from '../../../components/AppText';
+import Icon from '../../../components/Icon';
+import Panel from '../../../components/Panel';
+import {
+  formatChange,
+  formatDistance,
+  formatDuration,
+  formatMoney,
+} from '../../../constants/format';
+import { t } from '../../../constants/i18n';
+import { space } from '../../../constants/theme';
+
+/** Why the fare moves: "+2.1 km, +6 min", "child seat +50 ₽". */
+export function fareReasons(order, next) {
+  const metres = next.distanceM - order.distanceM;
+  const seconds = next.durationS - order.durationS;
+  const seat = (next.wishes.childSeat - order.wishes.childSeat) * WISH_SURCHARGES.childSeat;
+  const offer = next.fare - next.estimate - (order.fare - order.estimate);
+  return [
+    Math.abs(metres) >= 50 && formatChange(metres, formatDistance),
+    Math.abs(seconds) >= 30 && formatChange(seconds, formatDuration),
+    next.intercity && !order.intercity && t('edit.intercity'),
+    seat !== 0 && `${t('fare.changed.childSeat')} ${formatChange(seat)}`,
+    offer !== 0 && `${t('fare.changed.offer')} ${formatChange(offer)}`,
+  ].filter(Boolean);
+}
+
+export default function FareChange({ order, next }) {
+  const isSame = next.fare === order.fare;
+  const reasons = [...fareReasons(order, next), isSame && t('edit.sameFare')]
+    .filter(Boolean)
+    .join(', ');
+  const [before, after] = [order.fare, next.fare].map(formatMoney);
+  return (
+    <Panel
+      navy
+      accessible
+      role="status"
+      aria-label={`${t('edit.fareChange', { before, after })}. ${reasons}`}
+      style={styles.panel}
+    >
+      <View style={styles.fares}>
+        {!isSame && (
+          <>
+            <AppText variant="item" tone="secondary" style={styles.old}>
+              {before}
+            </AppText>
+            <Icon name="arrow-forward" size={16} tone="secondary" />
+          </>
+        )}
+        <AppText variant="section" tone="accent">
+          {after}
+        </AppText>
+      </View>
+      <AppText tone="secondary" style={styles.reasons}>
+        {reasons}
+      </AppText>
+    </Panel>
+  );
+}
+
+const styles = StyleSheet.create({
+  panel: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    justifyContent: 'space-between',
+    gap: 0,
+    columnGap: space.m,
+    paddingHorizontal: space.m,
+    paddingVertical: space.s,
+  },
+  fares: { flexDirection: 'row', alignItems: 'center', gap: 6 },
+  old: { textDecorationLine: 'line-through' },
+  reasons: { flexShrink: 1 },
+});

@@ -1,0 +1,24 @@
+import { estimateFare, fareBreakdown } from '../../../../rules/fare.js';
+import { checkOffer, offerBounds } from '../../../../rules/offer.js';
+import { routeKeyOf } from '../../../services/ordering.service';
+
+/** Every price that Order setup shows, from one quote. */
+export function priceDraft(draft, quote, tariffs) {
+  const estimates = Object.fromEntries(
+    tariffs.map((tariff) => [tariff.code, estimateFare(tariff, quote, draft.wishes)]),
+  );
+  const gap = draft.offer?.routeKey === routeKeyOf(draft) ? draft.offer.gap : 0;
+  const prices = { ...estimates, auction: estimates.auction + gap };
+  const [estimate, fare] = [estimates[draft.tariff], prices[draft.tariff]];
+  const rates = tariffs.find(({ code }) => code === draft.tariff);
+  return {
+    ...quote,
+    prices,
+    estimate,
+    fare,
+    total: fare * draft.cars,
+    bounds: offerBounds(draft.tariff, estimate),
+    offerProblem: draft.tariff === 'auction' ? checkOffer('auction', estimate, fare) : null,
+    breakdown: fareBreakdown(rates, quote, draft.wishes, fare),
+  };
+}
