@@ -38,6 +38,8 @@ function checkContents(packages) {
     shipped.filter((file) => /^app\/|test\.js$|\/testing\//.test(file)),
     [],
   );
+  // The fonts lie under a folder named node_modules, which npm may be tempted to leave out.
+  assert.ok(shipped.some((file) => /^dist\/web\/.*\.ttf$/.test(file)));
   assert.ok(existsSync(join(packages, '.bin', 'city-taxi')));
 }
 
