@@ -18,8 +18,8 @@ const RESULTS = {
 
 export const hasBill = (order) => order.status === 'completed' || order.cancelFee > 0;
 
-function meansOf({ paymentMethod, cardLast4 }) {
-  if (!usesCard(paymentMethod)) return t('payment.cash');
+function meansOf({ paymentMethod, cardLast4, settledInCash }) {
+  if (settledInCash || !usesCard(paymentMethod)) return t('payment.cash');
   return cardLast4 ? t('summary.card', { last4: cardLast4 }) : t('payment.card');
 }
 
