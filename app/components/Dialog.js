@@ -1,4 +1,5 @@
 import { KeyboardAvoidingView, Modal, ScrollView, StyleSheet, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { t } from '../constants/i18n';
 import { colors, radii, space } from '../constants/theme';
@@ -7,11 +8,12 @@ import Button from './Button';
 
 /** Shown while mounted. `action` holds the props of the main Button, if there is one. */
 export default function Dialog({ title, text, action, closeTitle, onClose, children }) {
+  const { top, bottom } = useSafeAreaInsets();
   return (
     <Modal transparent statusBarTranslucent aria-label={title} onRequestClose={onClose}>
       <KeyboardAvoidingView behavior="padding" style={styles.scrim}>
         <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.centre}>
-          <View style={styles.card}>
+          <View style={[styles.card, { marginTop: top, marginBottom: bottom }]}>
             <AppText role="heading" variant="section" centred>
               {title}
             </AppText>

@@ -13,6 +13,7 @@ export default function Segments({ options, value, onChange, label, role = 'tab'
       role={isTabs ? 'tablist' : 'radiogroup'}
       aria-label={label}
       showsHorizontalScrollIndicator={false}
+      keyboardShouldPersistTaps="handled"
       style={styles.frame}
       contentContainerStyle={styles.segments}
     >

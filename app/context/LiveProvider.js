@@ -24,7 +24,7 @@ export function onLiveFrame(listener) {
 const askServer = () => reloadActiveOrders().catch(() => {});
 
 // A request that left before the socket opened may have missed an event, so it is made anew.
-const catchUp = () => refetchSubjects('activeOrders', 'order', 'messages');
+const catchUp = () => refetchSubjects('activeOrders', 'order', 'messages', 'unpaidOrders');
 
 const retryFailedQueries = () =>
   queryClient.invalidateQueries({ predicate: ({ state }) => state.status === 'error' });

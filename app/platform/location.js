@@ -18,7 +18,12 @@ export function watchLocation({ ask, onFix, onDenied }) {
     const approximate =
       permission.android?.accuracy === 'coarse' || permission.ios?.accuracy === 'reduced';
     subscription = await Location.watchPositionAsync(
-      { accuracy: Location.Accuracy.High, timeInterval: 2000, mayShowUserSettingsDialog: ask },
+      {
+        accuracy: Location.Accuracy.High,
+        timeInterval: 2000,
+        distanceInterval: 0,
+        mayShowUserSettingsDialog: ask,
+      },
       ({ coords }) =>
         onFix({
           lat: coords.latitude,

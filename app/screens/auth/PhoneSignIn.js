@@ -1,4 +1,5 @@
 import { useState } from 'react';
+import { Keyboard } from 'react-native';
 
 import { normalizePhone } from '../../../rules/phone.js';
 import Button from '../../components/Button';
@@ -21,6 +22,8 @@ export default function PhoneSignIn({ navigation }) {
   function submit() {
     setTried(true);
     if (!phone) return;
+    // The next screen makes room for the keyboard only if it sees it open.
+    Keyboard.dismiss();
     requestCode.mutate(phone, {
       onSuccess: ({ resendAt }) =>
         navigation.navigate('CodeEntry', { phone, resendAt, referralCode: referralCode ?? '' }),

@@ -42,6 +42,9 @@ export default {
   rating_closed: 'A trip can be rated within 24 hours of its end.',
   key_reused: 'Your earlier order did go through.',
   too_many_orders: 'You have too many active orders. Finish or cancel one first.',
+  too_many_templates: 'You have too many templates. Delete one first.',
+  too_many_cards: 'You have too many cards. Delete one first.',
+  cards_unavailable: 'Cards are not accepted here. Choose cash.',
   location_denied: 'Location is off. Allow it in the phone’s settings.',
   no_fix: 'Could not find your location in 10 seconds.',
 };
