@@ -2,7 +2,7 @@
 import { withLettersApart } from '../text/houseNumber.js';
 import { termOf } from '../text/lexicon.js';
 import { withDigits } from '../text/numberWords.js';
-import { tokenize } from '../text/tokens.js';
+import { hasLatin, isWord, tokenize } from '../text/tokens.js';
 import { COST } from './costs.js';
 import { onOtherLayout } from './layout.js';
 
@@ -21,12 +21,16 @@ function knownLetters(tokens, vocabulary) {
 
 /** The text as typed and on the other layout, but not where that is plainly gibberish. */
 function likelyLayouts(text, vocabulary) {
-  const readings = [...new Set([text, ...onOtherLayout(text, vocabulary)])].map(
-    (variant, index) => ({
-      tokens: withLettersApart(tokenize(variant)),
-      cost: index * COST.reread,
-    }),
-  );
+  const read = (variant, index) => ({
+    tokens: withLettersApart(tokenize(variant)),
+    cost: index * COST.reread,
+  });
+  const plain = read(text, 0);
+  const isStrange = (token) =>
+    isWord(token) && !termOf(token.text) && !vocabulary.hasPrefix(token.text);
+  if (!hasLatin(text) && !plain.tokens.some(isStrange)) return [plain];
+  const others = [...new Set(onOtherLayout(text, vocabulary))];
+  const readings = [plain, ...others.map((variant, index) => read(variant, index + 1))];
   if (readings.length === 1) return readings;
   const known = readings.map(({ tokens }) => knownLetters(tokens, vocabulary));
   const most = Math.max(...known);

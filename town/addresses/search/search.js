@@ -1,3 +1,4 @@
+import { LRUCache } from 'lru-cache';
 import { bboxCenter } from '../../geo.js';
 import { COST } from './costs.js';
 import { NameIndex } from './NameIndex.js';
@@ -9,12 +10,13 @@ import { Vocabulary } from './Vocabulary.js';
 
 const DEFAULT_LIMIT = 8;
 const MAX_QUERY_LENGTH = 200;
+const REMEMBERED_WORDS = 200;
 // No repair can beat a result that costs less than this.
 const GOOD_COST = COST.missingNumber - 0.05;
 
-/** Readings of one query share most of their words, and each is looked up once. */
-function matchOnce(vocabulary) {
-  const known = new Map();
+/** A keystroke shares all but its last word with the one before, as readings do with each other. */
+function rememberingMatches(vocabulary) {
+  const known = new LRUCache({ max: REMEMBERED_WORDS });
   return (token, how) => {
     const key = `${token.text} ${+token.isPiece}${+how.isLast}${+how.followsPreposition}${+how.allowsTypos}`;
     if (!known.has(key)) known.set(key, vocabulary.match(token, how));
@@ -27,11 +29,12 @@ export function createSearch(data, { bbox }) {
   const vocabulary = new Vocabulary(data);
   const town = data.entries[data.townId];
   const townWords = town.names.flatMap(({ words }) => words);
+  const language = { vocabulary, townWords, match: rememberingMatches(vocabulary) };
   const centre = town.spots[0] ?? bboxCenter(bbox);
 
   return function search(text, { near, limit = DEFAULT_LIMIT } = {}) {
     const ranking = new Ranking(data.entries, near ?? centre, limit);
-    const language = { vocabulary, townWords, match: matchOnce(vocabulary) };
+
     function consider(readings, allowsTypos) {
       for (const reading of readings) {
         const query = prepareQuery(reading, language, allowsTypos);
