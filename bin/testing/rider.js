@@ -3,7 +3,8 @@ import assert from 'node:assert/strict';
 import { randomUUID } from 'node:crypto';
 import { setTimeout as sleep } from 'node:timers/promises';
 
-const POLL_MS = 50;
+// Slow enough to stay under a rider's rate limit.
+const POLL_MS = 150;
 const PATIENCE_MS = 60_000;
 
 let ridersSoFar = 0;
@@ -43,7 +44,7 @@ export async function signIn(url) {
     find,
     async order(fields) {
       const pickup = await get('/v1/places/reverse', await get('/demo/place'));
-      const trip = { tariff: 'comfort', pickup, destination: await find('больница'), ...fields };
+      const trip = { tariff: 'comfort', pickup, destination: await find('вокзал'), ...fields };
       return (await call('POST', '/v1/orders', trip)).orders[0];
     },
     /** The order once it has these fields. */
