@@ -27,6 +27,9 @@ export class RiderApp {
   confirmButton = () => this.button(/^Confirm/);
   /** The fare on Active order. */
   fare = (roubles) => this.button(new RegExp(`^Fare ${roubles}\\s₽`));
+  /** The amount that follows a caption on a bill. */
+  amount = (caption) => this.text(caption).locator('+ *');
+  finalFare = () => this.amount('Final fare');
 
   tap = (name) => this.button(name).tap();
   see = (text) => expect(this.text(text)).toBeVisible();
@@ -92,6 +95,12 @@ export class RiderApp {
     await expect(button).toHaveAccessibleName(/\d+\s₽$/);
     await expect(button).toBeEnabled();
     return Number((await button.getAttribute('aria-label')).match(/(\d+)\s₽$/)[1]);
+  }
+
+  /** The app saves what it has fetched a moment later, so a reload may need to wait for that. */
+  untilStored(text) {
+    const readStorage = () => this.page.evaluate(() => Object.values(localStorage).join());
+    return expect.poll(readStorage).toContain(text);
   }
 
   async writeInChat(text) {

@@ -1,3 +1,5 @@
+import { expect } from '@playwright/test';
+
 const isApi = ({ pathname }) => pathname.startsWith('/v1/');
 
 /**
@@ -18,29 +20,40 @@ export async function controlNetwork(page) {
   await page.routeWebSocket(isApi, (phone) => {
     if (socketState === 'cut') return phone.close();
     const server = phone.connectToServer();
-    const socket = { isDeaf: socketState === 'deaf', ends: [phone, server] };
+    const socket = { isDeaf: socketState === 'deaf', isHeard: false, ends: [phone, server] };
     sockets.add(socket);
-    server.onMessage((frame) => socket.isDeaf || phone.send(frame));
+    server.onMessage((frame) => {
+      socket.isHeard = true;
+      if (!socket.isDeaf) phone.send(frame);
+    });
   });
 
+  /** Gives a function that ends this fault alone. */
   function addFault(request, apply) {
     const [wantedMethod, pattern = ''] = request.split(' ');
     const matches = (method, { pathname, search }) =>
       ['*', method].includes(wantedMethod) && decodeURI(pathname + search).match(pattern);
-    faults.push({ matches, apply });
+    const fault = { matches, apply };
+    faults.push(fault);
+    return () => (faults = faults.filter((other) => other !== fault));
   }
 
-  /** Gives a promise of the first such request being `caught`, and a way to `release` them all. */
+  /** `caught` gives the first such request, and `release()` lets those that are held go on. */
   function hold(request, prepare) {
-    let noteCaught, release;
+    let held = [];
+    let noteCaught;
     const caught = new Promise((resolve) => (noteCaught = resolve));
-    const released = new Promise((resolve) => (release = resolve));
     addFault(request, async (route) => {
       const finish = await prepare(route);
-      noteCaught();
-      await released;
-      await finish();
+      if (!held) return finish();
+      held.push(finish);
+      return noteCaught(route.request());
     });
+    function release() {
+      const waiting = held;
+      held = null;
+      return Promise.all(waiting.map((finish) => finish()));
+    }
     return { caught, release };
   }
 
@@ -55,6 +68,8 @@ export async function controlNetwork(page) {
   return {
     dropRequests,
     cutSocket,
+    untilSocketOpens: () =>
+      expect.poll(() => [...sockets].some(({ isHeard }) => isHeard)).toBe(true),
     /** The server acts, and its answer never arrives. */
     dropReplies: (request) => addFault(request, (route) => route.fetch().then(() => route.abort())),
     holdRequests: (request) => hold(request, (route) => () => route.continue()),

@@ -3,15 +3,13 @@ import { join } from 'node:path';
 import { startDemo } from '../../bin/demo/startDemo.js';
 import { ensureTownSettings } from '../../server/index.js';
 
-export const DISPATCHER_PHONE = '+78000000000';
-
-async function writeTownSettings(dataDir, flatFare) {
+async function setFlatFare(dataDir, flatFare) {
   await ensureTownSettings(dataDir);
   const file = join(dataDir, 'town.json');
   const settings = JSON.parse(await readFile(file, 'utf8'));
   const flat = { baseFare: flatFare, perKm: 0, perMin: 0, minFare: flatFare };
-  if (flatFare) Object.values(settings.tariffs).forEach((tariff) => Object.assign(tariff, flat));
-  await writeFile(file, JSON.stringify({ ...settings, dispatcherPhone: DISPATCHER_PHONE }));
+  Object.values(settings.tariffs).forEach((tariff) => Object.assign(tariff, flat));
+  await writeFile(file, JSON.stringify(settings));
 }
 
 /**
@@ -20,7 +18,7 @@ async function writeTownSettings(dataDir, flatFare) {
  */
 export async function startServer({ townDir, dataDir, flatFare, ...options }) {
   await cp(townDir, dataDir, { recursive: true });
-  await writeTownSettings(dataDir, flatFare);
+  if (flatFare) await setFlatFare(dataDir, flatFare);
   let aheadMs = 0;
   const demo = await startDemo({
     dataDir,
@@ -34,10 +32,12 @@ export async function startServer({ townDir, dataDir, flatFare, ...options }) {
     ...demo,
     advanceClock: (ms) => (aheadMs += ms),
     /** One of places.js as an Address. */
-    addressOf({ typed }) {
-      const [{ label, lat, lon }] = demo.town.search(typed);
+    addressOf({ typed, label }) {
+      const [{ lat, lon }] = demo.town.search(typed);
       return { label, lat, lon };
     },
+    charges: () =>
+      demo.cards.received.filter(({ type }) => type === 'charge.create').map(({ data }) => data),
     /** The sign-in codes that have been sent to a phone, oldest first. */
     codesTo: (phone) => demo.dispatch.textsTo(phone).flatMap(({ code }) => code ?? []),
   };

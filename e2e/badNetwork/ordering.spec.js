@@ -1,0 +1,79 @@
+import { expect, test } from '../testing/fixtures.js';
+import { WORK } from '../testing/places.js';
+
+const UNCONFIRMED = 'Your order is not confirmed. Sending it again never orders twice.';
+
+test.beforeEach(async ({ app, account, network }) => {
+  // With no live events, only replies tell the app what happened.
+  network.deafenSocket();
+  await app.open(account);
+  await app.goTo(WORK);
+  await expect(app.orderButton()).toBeEnabled();
+});
+
+async function expectOneOrder({ app, account }) {
+  await app.seeHeading('Looking for a car');
+  const orders = await account.activeOrders();
+  expect(orders).toHaveLength(1);
+  await app.see(`Order ${orders[0].number}`);
+}
+
+test('a lost request is unconfirmed until Retry', async ({ app, account, network }) => {
+  network.dropRequests('POST /v1/orders');
+  await app.orderButton().tap();
+  await app.see(UNCONFIRMED);
+  expect(await account.activeOrders()).toEqual([]);
+
+  network.restore();
+  await app.tap('Retry');
+  await expectOneOrder({ app, account });
+});
+
+test('after a lost reply the app finds its order by itself', async ({ app, account, network }) => {
+  network.dropRequests('GET');
+  network.dropReplies('POST /v1/orders');
+  await app.orderButton().tap();
+  await app.see(UNCONFIRMED);
+
+  network.restore();
+  await expectOneOrder({ app, account });
+});
+
+test('a double tap on a slow network orders once', async ({ app, account, network }) => {
+  const reply = network.holdReplies('POST /v1/orders');
+  await app.orderButton().dblclick();
+  await reply.caught;
+  await reply.release();
+  await expectOneOrder({ app, account });
+});
+
+test('a reload before the reply shows the order', async ({ app, account, network }) => {
+  const reply = network.holdReplies('POST /v1/orders');
+  await app.orderButton().tap();
+  await reply.caught;
+
+  await app.page.reload();
+  await expectOneOrder({ app, account });
+});
+
+test('a reload before the request arrives shows the draft, which orders once even if the first request then does', async ({
+  app,
+  account,
+  network,
+  request,
+}) => {
+  const first = network.holdRequests('POST /v1/orders');
+  await app.orderButton().tap();
+  const delayed = await first.caught;
+
+  network.restore();
+  await app.page.reload();
+  await app.see(UNCONFIRMED);
+  await expect(app.destination(WORK)).toBeVisible();
+  expect(await account.activeOrders()).toEqual([]);
+  await app.orderButton().tap();
+  await app.seeHeading('Looking for a car');
+
+  await request.fetch(delayed);
+  await expectOneOrder({ app, account });
+});
