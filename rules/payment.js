@@ -16,3 +16,7 @@ export function bonusShares(balance, fares) {
 /** What a finished or cancelled order costs in money. */
 export const amountDue = (order) =>
   order.status === 'completed' ? order.finalFare - order.bonusApplied : order.cancelFee;
+
+/** What is still to be collected by card. */
+export const amountOwed = (order) =>
+  order.paymentStatus === 'pending' || order.paymentStatus === 'unpaid' ? amountDue(order) : 0;
