@@ -86,6 +86,8 @@ export default function MapSheet({ ref, renderMap, top, footer, isTab, more, chi
           index={isRaised ? snapPoints.length - 1 : 0}
           snapPoints={snapPoints}
           onChange={settle}
+          // Leaves the clipping to ScreenFrame.
+          detached
           enableDynamicSizing={false}
           enableOverDrag={false}
           animateOnMount={false}

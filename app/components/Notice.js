@@ -49,7 +49,7 @@ const styles = StyleSheet.create({
     backgroundColor: colors.banner,
   },
   // One short action sits beside the text; longer ones wrap beneath it.
-  text: { flexGrow: 1, flexShrink: 1, flexBasis: 170, paddingVertical: space.s },
+  text: { flexGrow: 1, flexShrink: 1, flexBasis: 120, paddingVertical: space.s },
   actions: { flexDirection: 'row', flexWrap: 'wrap', flexShrink: 1, columnGap: space.gutter },
   action: { justifyContent: 'center' },
 });

@@ -1,4 +1,4 @@
-import { KeyboardAvoidingView, StyleSheet, View } from 'react-native';
+import { KeyboardAvoidingView, Platform, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { colors, space } from '../constants/theme';
@@ -23,7 +23,8 @@ export default function ScreenFrame({ children, footer, isTab, ground = colors.g
 
 const styles = StyleSheet.create({
   fill: { flex: 1 },
-  body: { flex: 1, overflow: 'hidden' },
+  // A browser would scroll a `hidden` box to a focused control, and so shift the sheet inside it.
+  body: { flex: 1, overflow: Platform.select({ web: 'clip', default: 'hidden' }) },
   footer: {
     gap: space.s,
     paddingHorizontal: space.gutter,

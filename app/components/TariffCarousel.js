@@ -9,9 +9,7 @@ import AppText from './AppText';
 import CarPicture from './CarPicture';
 import Touch from './Touch';
 
-const CARD_WIDTH = 94;
-
-function TariffCard({ code, price, extra, isChosen, onPress }) {
+function TariffCard({ code, price, isExact, extra, isChosen, onPress }) {
   const tone = isChosen ? 'onAccent' : 'text';
   return (
     <Touch
@@ -23,11 +21,11 @@ function TariffCard({ code, price, extra, isChosen, onPress }) {
       onPress={onPress}
       style={[styles.card, isChosen && styles.chosen]}
     >
-      <CarPicture tariff={code} width={76} />
+      <CarPicture tariff={code} width={64} />
       <AppText variant="caption" tone={isChosen ? 'onAccent' : 'secondary'}>
         {tariffName(code)}
       </AppText>
-      <AppText variant="button" tone={tone}>
+      <AppText variant={isExact ? 'button' : 'strong'} tone={tone}>
         {price}
       </AppText>
       {extra ? (
@@ -72,6 +70,7 @@ export default function TariffCarousel({ tariffs, prices, value, onChange }) {
             key={code}
             code={code}
             price={priceOf(code)}
+            isExact={Boolean(prices)}
             extra={code === 'comfort' && extra}
             isChosen={code === value}
             onPress={() => onChange(code)}
@@ -88,12 +87,13 @@ export default function TariffCarousel({ tariffs, prices, value, onChange }) {
 const styles = StyleSheet.create({
   carousel: { gap: space.s },
   scroller: { marginHorizontal: -space.gutter },
-  cards: { flexGrow: 1, gap: space.s, paddingHorizontal: space.gutter, paddingTop: space.s },
+  cards: { flexGrow: 1, gap: 6, paddingHorizontal: space.gutter, paddingTop: space.s },
   card: {
     flexGrow: 1,
-    minWidth: CARD_WIDTH,
-    padding: space.s,
+    alignItems: 'center',
+    paddingHorizontal: 5,
     paddingTop: space.m,
+    paddingBottom: space.s,
     borderRadius: radii.card,
     backgroundColor: colors.card,
   },
@@ -101,7 +101,7 @@ const styles = StyleSheet.create({
   extra: {
     position: 'absolute',
     top: -space.s,
-    right: space.xs,
+
     paddingHorizontal: 6,
     borderRadius: radii.control,
     borderWidth: 1,

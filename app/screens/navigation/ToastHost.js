@@ -3,7 +3,7 @@ import { AccessibilityInfo, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import Notice from '../../components/Notice';
-import { sizes, space } from '../../constants/theme';
+import { colors, sizes, space } from '../../constants/theme';
 import { hideToast, useToastStore } from '../../stores/toast.store';
 
 const SHOWN_MS = 4000;
@@ -35,5 +35,11 @@ const styles = StyleSheet.create({
     right: space.m,
     pointerEvents: 'none',
   },
-  toast: { minHeight: sizes.target, alignContent: 'center' },
+  toast: {
+    minHeight: sizes.target,
+    alignContent: 'center',
+    borderWidth: 1,
+    borderColor: colors.hairline,
+    backgroundColor: colors.card,
+  },
 });

@@ -1,4 +1,4 @@
-import { useRef, useState } from 'react';
+import { useEffect, useRef, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
@@ -62,6 +62,8 @@ export default function AddressSearch({ navigation }) {
   const [refusal, setRefusal] = useState(null);
   const search = usePlaceSearch(isTooLong(text, QUERY_MAX) ? '' : text, near);
   const isTyping = text.trim() !== '';
+
+  useEffect(() => navigation.addListener('focus', () => input.current?.focus()), [navigation]);
 
   function type(typed) {
     setText(typed);

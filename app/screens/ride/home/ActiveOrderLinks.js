@@ -5,15 +5,13 @@ import Row from '../../../components/Row';
 import { formatMoney } from '../../../constants/format';
 import { t } from '../../../constants/i18n';
 import { colors, radii, space } from '../../../constants/theme';
-import { openOrders } from '../parts/useOrderResume';
-
-const groupOf = (order) => order.groupId ?? order.id;
+import { carsOf, groupOf, openOrders } from '../parts/useOrderResume';
 
 /** A way back to each active order, or group of cars, from the Map. */
 export default function ActiveOrderLinks({ orders }) {
   const navigation = useNavigation();
   return [...new Set(orders.map(groupOf))].map((group) => {
-    const cars = orders.filter((order) => groupOf(order) === group);
+    const cars = carsOf(group, orders);
     const total = cars.reduce((sum, { fare }) => sum + fare, 0);
     return (
       <Row

@@ -4,6 +4,10 @@ import { useEffect, useRef } from 'react';
 import { ordersPlacedBy } from '../../../services/ordering.service';
 import { clearDraft, useDraftStore } from '../../../stores/draft.store';
 
+export const groupOf = (order) => order.groupId ?? order.id;
+
+export const carsOf = (group, orders) => orders.filter((order) => groupOf(order) === group);
+
 export const openOrders = (navigation, orders) =>
   navigation.navigate('ActiveOrder', { orderIds: orders.map(({ id }) => id) });
 
@@ -28,7 +32,7 @@ export default function useOrderResume({ orders, isFresh }) {
 
     if (placed.length > 0) showPlacedOrders(navigation, placed);
     else if (stage === 'over' || !navigation.isFocused()) return;
-    else if (orders.length > 0) openOrders(navigation, orders.slice(0, 1));
+    else if (orders.length > 0) openOrders(navigation, carsOf(groupOf(orders[0]), orders));
     else if (stage === 'starting' && useDraftStore.getState().destination) {
       navigation.navigate('OrderSetup');
     }

@@ -9,16 +9,17 @@ export function priceDraft(draft, quote, tariffs) {
   );
   const gap = draft.offer?.routeKey === routeKeyOf(draft) ? draft.offer.gap : 0;
   const prices = { ...estimates, auction: estimates.auction + gap };
+  const offerProblem = checkOffer('auction', estimates.auction, prices.auction);
   const [estimate, fare] = [estimates[draft.tariff], prices[draft.tariff]];
   const rates = tariffs.find(({ code }) => code === draft.tariff);
   return {
     ...quote,
-    prices,
+    prices: offerProblem ? estimates : prices,
     estimate,
     fare,
     total: fare * draft.cars,
     bounds: offerBounds(draft.tariff, estimate),
-    offerProblem: draft.tariff === 'auction' ? checkOffer('auction', estimate, fare) : null,
+    offerProblem: draft.tariff === 'auction' ? offerProblem : null,
     breakdown: fareBreakdown(rates, quote, draft.wishes, fare),
   };
 }
