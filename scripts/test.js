@@ -1,4 +1,4 @@
-// `npm test [-- unit|app|browser [arguments for its runner]]`. Each part sets up what it needs.
+// `npm test [-- unit|app|browser|screens [arguments for its runner]]`. Each part sets up what it needs.
 import { join } from 'node:path';
 import { ensureBrowser, PLAYWRIGHT } from './lib/browser.js';
 import { listFiles } from './lib/files.js';
@@ -8,6 +8,13 @@ import { main, runNode, StepError } from './lib/run.js';
 import { buildWeb } from './lib/webBuild.js';
 
 const UNIT_FOLDERS = ['rules', 'town', 'server', 'sandbox', 'bin', 'scripts'];
+
+async function runInBrowser(title, config, args) {
+  await installServerPackages();
+  await buildWeb();
+  const env = { CHROMIUM_PATH: await ensureBrowser() };
+  await runNode(title, [PLAYWRIGHT, 'test', '--config', config, ...args], { cwd: ROOT, env });
+}
 
 const PARTS = {
   async unit(args) {
@@ -27,14 +34,14 @@ const PARTS = {
     await runNode('The app tests', [jest, ...args], { cwd: APP });
   },
 
-  async browser(args) {
-    await installServerPackages();
-    await buildWeb();
-    const env = { CHROMIUM_PATH: await ensureBrowser() };
-    const runner = [PLAYWRIGHT, 'test', '--config', 'e2e/playwright.config.js', ...args];
-    await runNode('The browser tests', runner, { cwd: ROOT, env });
-  },
+  browser: (args) => runInBrowser('The browser tests', 'e2e/playwright.config.js', args),
+
+  screens: (args) =>
+    runInBrowser('The tour of every screen', 'e2e/tour/playwright.config.js', args),
 };
+
+// The tour takes as long as all the rest, and is run on request.
+const USUAL_PARTS = ['unit', 'app', 'browser'];
 
 await main(async () => {
   const [only, ...args] = process.argv.slice(2);
@@ -43,7 +50,7 @@ await main(async () => {
     throw new StepError(`There is no part "${only}". Choose one of: ${names.join(', ')}.`);
   }
   const failures = [];
-  for (const name of only ? [only] : names) {
+  for (const name of only ? [only] : USUAL_PARTS) {
     console.log(`\n== Tests: ${name} ==`);
     await PARTS[name](args).catch((error) => {
       if (!(error instanceof StepError)) throw error;

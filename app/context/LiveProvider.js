@@ -36,7 +36,7 @@ function startListening() {
   });
   const handlers = {
     'order.updated': rememberOrder,
-    'driver.position': noteCarPosition,
+    'driver.position': (car) => noteCarPosition({ ...car, etaAt: car.etaAt ?? undefined }),
     'chat.message': rememberMessage,
     'chat.ack': outbox.acknowledge,
     'chat.rejected': outbox.reject,

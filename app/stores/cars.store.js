@@ -6,10 +6,13 @@ import { create } from 'zustand';
  */
 export const useCarsStore = create(() => ({}));
 
+/** A position with no `etaAt` keeps the last one, and an order's null `etaAt` clears it. */
 export function noteCarPosition({ orderId, lat, lon, heading, etaAt, at }) {
   const known = useCarsStore.getState()[orderId];
   if (known?.at > at) return;
-  useCarsStore.setState({ [orderId]: { lat, lon, heading, etaAt: etaAt ?? null, at } });
+  useCarsStore.setState({
+    [orderId]: { lat, lon, heading, etaAt: etaAt === undefined ? known?.etaAt : etaAt, at },
+  });
 }
 
 export function forgetCar(orderId) {

@@ -33,8 +33,7 @@ function EditMap({ order, shown, next, ...frame }) {
   return (
     <RideMap
       {...frame}
-      {...routeView({ ...order, ...shown, path })}
-      previousRoute={path === order.path ? undefined : order.path}
+      {...routeView({ ...order, ...shown, path }, path === order.path ? undefined : order.path)}
       car={car}
     />
   );

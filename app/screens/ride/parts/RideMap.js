@@ -13,7 +13,7 @@ import { useTown } from '../../../services/town.service';
 
 const PIN = { width: 40, height: 52 };
 
-export const tripMarkers = ({ pickup, stops, destination, stopsPassed = 0 }) =>
+const tripMarkers = ({ pickup, stops, destination, stopsPassed = 0 }) =>
   [
     pickup && { ...pickup, key: 'pickup', kind: 'pickup' },
     ...stops.map((stop, index) => ({
@@ -26,10 +26,10 @@ export const tripMarkers = ({ pickup, stops, destination, stopsPassed = 0 }) =>
   ].filter(Boolean);
 
 /** The map's props that show a trip whole. */
-export function routeView(trip) {
+export function routeView(trip, previousRoute) {
   const markers = tripMarkers(trip);
-  const focus = [...markers, ...decodePath(trip.path)];
-  return { markers, route: trip.path, focus: focus.length > 0 ? focus : undefined };
+  const focus = [...markers, ...decodePath(trip.path), ...decodePath(previousRoute)];
+  return { markers, route: trip.path, previousRoute, focus: focus.length > 0 ? focus : undefined };
 }
 
 /** TownMap behind a sheet, with an optional pin at its centre and a button that recentres it. */
