@@ -24,7 +24,8 @@ export function onLiveFrame(listener) {
 const askServer = () => reloadActiveOrders().catch(() => {});
 
 // A request that left before the socket opened may have missed an event, so it is made anew.
-const catchUp = () => refetchSubjects('activeOrders', 'order', 'messages', 'unpaidOrders');
+// The town is here because new tariffs come with a restart of the server.
+const catchUp = () => refetchSubjects('activeOrders', 'order', 'messages', 'unpaidOrders', 'town');
 
 const retryFailedQueries = () =>
   queryClient.invalidateQueries({ predicate: ({ state }) => state.status === 'error' });

@@ -36,6 +36,9 @@ export function useOrderEdit({ id, version }, onUpdated) {
     onError: (error) => error.code === 'fare_changed' && refetchSubjects('preview'),
   });
 
+  const hasNoAnswer = mutation.isError && !mutation.error.isRefusal;
+  const hasMovedOn = version > mutation.variables?.body.version;
+
   return {
     send: (change) => mutation.mutate({ body: { version, ...change }, key: randomId() }),
     retry: () => mutation.mutate(mutation.variables),
@@ -44,6 +47,8 @@ export function useOrderEdit({ id, version }, onUpdated) {
     isSending: mutation.isPending,
     isDone: mutation.isSuccess,
     refusal: mutation.error?.isRefusal ? mutation.error : null,
-    isUnconfirmed: mutation.isError && !mutation.error.isRefusal,
+    isUnconfirmed: hasNoAnswer && !hasMovedOn,
+    /** No answer came, but a newer order did, and that shows what became of the edit. */
+    isOvertaken: hasNoAnswer && hasMovedOn,
   };
 }

@@ -62,12 +62,7 @@ export default function useOrderEditor(order, firstWanted = {}) {
     // With no reply, the order itself shows whether the edit went through.
     isApplied:
       edit.isDone ||
-      (edit.isUnconfirmed &&
-        order.version > edit.sent.version &&
-        !hasChanges &&
-        !locks.order &&
-        dropped.length === 0 &&
-        !offer.dropped),
+      (edit.isOvertaken && !hasChanges && !locks.order && dropped.length === 0 && !offer.dropped),
     preview: { error: previewError, retry: preview.refetch, isLoading: preview.isFetching },
     canSend: canPreview && hasChanges && isPriced && !offer.problem,
 
@@ -80,7 +75,8 @@ export default function useOrderEditor(order, firstWanted = {}) {
     },
     send() {
       setSeenVersion(order.version);
-      edit.send({ ...change, offeredPrice, priceLock: preview.data?.priceLock });
+      if (edit.isUnconfirmed) edit.retry();
+      else edit.send({ ...change, offeredPrice, priceLock: preview.data?.priceLock });
     },
   };
 }

@@ -1,0 +1,101 @@
+import fc from 'fast-check';
+
+import { openSocket } from '../platform/socket';
+import { createScriptedLive } from '../testing/scriptedLive';
+import { connectLive, reconnectDelay } from './liveConnection';
+
+let server, live, connection, heard;
+
+const pass = (ms) => jest.advanceTimersByTime(ms);
+const gapsBetween = (events) => events.slice(1).map(({ at }, index) => at - events[index].at);
+
+beforeEach(() => {
+  jest.useFakeTimers();
+  server = { isReachable: true, tokens: { accessToken: 'token' } };
+  live = createScriptedLive(server);
+  openSocket.mockImplementation(live.openSocket);
+  heard = { onOpen: jest.fn(), onFrame: jest.fn(), onDown: jest.fn() };
+  connection = connectLive({ getToken: () => server.tokens.accessToken, ...heard });
+  pass(10);
+});
+
+afterEach(() => {
+  connection.close();
+  jest.restoreAllMocks();
+});
+
+function cutOff() {
+  jest.spyOn(Math, 'random').mockReturnValue(1);
+  server.isReachable = false;
+  live.drop();
+}
+
+test('a delay is never zero or over 10 s, and never shrinks as failures mount', () => {
+  const jitter = fc.double({ min: 0, max: 1, noNaN: true });
+  fc.assert(
+    fc.property(fc.nat(5000), jitter, (failures, random) => {
+      const delay = reconnectDelay(failures, random);
+      expect(delay).toBeGreaterThanOrEqual(100);
+      expect(delay).toBeLessThanOrEqual(reconnectDelay(failures + 1, random));
+      expect(delay).toBeLessThanOrEqual(10_000);
+    }),
+    { seed: 1 },
+  );
+  expect(reconnectDelay(3, 0)).toBe(reconnectDelay(3, 1) / 2);
+});
+
+test('tries back off, briskly at first and slowly after a long outage', () => {
+  cutOff();
+  pass(200_000);
+  const gaps = gapsBetween(live.handshakes).map((gap) => Math.round(gap / 100) * 100);
+  expect(gaps.slice(0, 5)).toEqual([200, 400, 800, 1400, 1400]);
+  expect(gaps.at(-1)).toBe(10_000);
+});
+
+test('a socket that works resets the backoff, and each try takes the newest token', () => {
+  cutOff();
+  pass(200_000);
+  Object.assign(server, { isReachable: true, tokens: { accessToken: 'renewed' } });
+  pass(11_000);
+  expect(live.handshakes.at(-1).token).toBe('renewed');
+  live.drop();
+  pass(210);
+  expect(heard.onOpen).toHaveBeenCalledTimes(3);
+});
+
+test('a restart does not wait for the backoff', () => {
+  cutOff();
+  pass(200_000);
+  server.isReachable = true;
+  connection.restart();
+  pass(1);
+  expect(live.isConnected()).toBe(true);
+});
+
+test('the heartbeat keeps a quiet socket, and gives up a dead one within 10 s', () => {
+  pass(60_000);
+  expect(live.received.length).toBeGreaterThanOrEqual(12);
+  expect(live.handshakes).toHaveLength(1);
+
+  live.isSilent = true;
+  pass(10_000);
+  expect(heard.onDown).toHaveBeenCalledTimes(1);
+  expect(connection.send('chat.send', {})).toBe(false);
+});
+
+test('a handshake that hangs is tried again', () => {
+  live.isSilent = true;
+  connection.restart();
+  pass(5300);
+  expect(live.handshakes).toHaveLength(3);
+});
+
+test('nothing is heard or tried after close', () => {
+  live.emit('order.updated', {});
+  heard.onFrame.mockClear();
+  connection.close();
+  pass(60_000);
+  expect(heard.onFrame).not.toHaveBeenCalled();
+  expect(live.handshakes).toHaveLength(1);
+  expect(jest.getTimerCount()).toBe(0);
+});
