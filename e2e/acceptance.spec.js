@@ -21,7 +21,7 @@ withoutLocation('2. Manual pickup', async ({ app, account }) => {
 
   await app.tap('Pickup: Enter the pickup address');
   await app.pick(NEAR);
-  await app.orderButton().tap();
+  await app.tap(app.orderButton());
   await app.seeHeading('Looking for a car');
   expect(await account.activeOrders()).toMatchObject([{ pickup: { label: NEAR.label } }]);
 });
@@ -29,7 +29,7 @@ withoutLocation('2. Manual pickup', async ({ app, account }) => {
 withFare(200)('3. Auction limit', async ({ app, account }) => {
   await app.open(account);
   await app.goTo(WORK);
-  await app.tariff('Auction').tap();
+  await app.tap(app.tariff('Auction'));
   const offer = app.field('Your offer in roubles');
   await expect(offer).toHaveValue('200');
 
@@ -45,9 +45,9 @@ withFare(200)('3. Auction limit', async ({ app, account }) => {
 test('4. Template', async ({ app, secondApp, account }) => {
   await app.open(account);
   await app.goTo(WORK);
-  await app.tariff('Comfort').tap();
+  await app.tap(app.tariff('Comfort'));
   await app.tap('Wishes');
-  await app.wish('Child seat').tap();
+  await app.tap(app.wish('Child seat'));
   await app.tap('Save as template');
   await app.type('Template name', 'Work');
   await app.tapInDialog('Save');
@@ -67,13 +67,13 @@ test('5. Order for someone else', async ({ app, account, driver }) => {
   await app.open(account);
   await app.goTo(WORK);
   await app.tap('Wishes');
-  await app.wish('Order for someone else').tap();
-  await app.orderButton().tap();
+  await app.tap(app.wish('Order for someone else'));
+  await app.tap(app.orderButton());
   await app.see('Enter the passenger’s number: +7 and ten digits');
   expect(await account.activeOrders()).toEqual([]);
 
   await app.type('Passenger’s phone', '89210000001');
-  await app.orderButton().tap();
+  await app.tap(app.orderButton());
   await app.seeHeading('Looking for a car');
   const orders = await account.activeOrders();
   expect(orders).toMatchObject([{ wishes: { forOther: true, otherPhone: '+79210000001' } }]);
@@ -86,7 +86,7 @@ test('6. Multi-car order', async ({ app, account, driver }) => {
   await app.open(account);
   await app.goTo(WORK);
   await app.tap('Cars: 1');
-  await app.role('radio', '3').tap();
+  await app.tap(app.role('radio', '3'));
   await app.tap(/^Order Economy ×3 · /);
   const tabs = app.role('tab', /^Car \d/);
   await expect(tabs).toHaveText([/Searching/, /Searching/, /Searching/]);
@@ -94,7 +94,7 @@ test('6. Multi-car order', async ({ app, account, driver }) => {
   const orders = await account.activeOrders();
   const second = orders.find(({ carIndex }) => carIndex === 1);
   await driver.advance(second, 'arriving');
-  await tabs.last().tap();
+  await app.tap(tabs.last());
   await app.tap('Cancel');
   await app.tap('Cancel order');
   await expect(tabs).toHaveText([/Searching/, /On the way/, /Cancelled/]);
@@ -107,7 +107,7 @@ test('7. Edit order', async ({ app, account, driver, network, errors }) => {
   await app.pick(NEAR);
   const fare = await app.priceOn(app.confirmButton());
   expect(fare).toBeGreaterThan(order.fare);
-  await app.confirmButton().tap();
+  await app.tap(app.confirmButton());
   await app.see('Updated');
   await expect(app.fare(fare)).toBeVisible();
   const version = order.version + 1;
@@ -119,7 +119,7 @@ test('7. Edit order', async ({ app, account, driver, network, errors }) => {
   await app.tap('Add stop');
   await app.pick(SHOP);
   const edit = network.holdRequests('PATCH');
-  await app.confirmButton().tap();
+  await app.tap(app.confirmButton());
   await edit.caught;
   await driver.advance(order, 'arrived');
   await edit.release();
@@ -139,10 +139,10 @@ test('8. Send location', async ({ app, account, driver, server }) => {
   expect(await account.messagesOf(order)).toMatchObject([{ lat, lon, delivered: true }]);
 });
 
-withFare(300)('9. Bonus cap', async ({ app, account, driver, server, request }) => {
+withFare(300)('9. Bonus cap', async ({ app, account, driver, server }) => {
   const { referralCode } = await account.get('/v1/me');
   for (const digit of [1, 2, 3, 4, 5]) {
-    const friend = await openAccount(server, request, {
+    const friend = await openAccount(server, {
       phone: `+7921000000${digit}`,
       referralCode,
     });
@@ -153,8 +153,8 @@ withFare(300)('9. Bonus cap', async ({ app, account, driver, server, request }) 
   await app.open(account);
   await app.goTo(WORK);
   await app.tap('Payment: Cash');
-  await app.role('radio', /Visa •• 4242/).tap();
-  await app.role('switch', /Use bonuses You have 500\s₽/).tap();
+  await app.tap(app.role('radio', /Visa •• 4242/));
+  await app.tap(app.role('switch', /Use bonuses You have 500\s₽/));
   await app.tapInDialog('Done');
   await app.see('150 ₽ from bonuses, 150 ₽ from the card');
   await app.tap('Order Economy · 300 ₽');

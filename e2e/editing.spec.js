@@ -22,7 +22,7 @@ test('a new destination in a trip takes three taps, and its preview is the final
 
   // The car drives on while the rider thinks.
   await driver.moveTo(order, server.addressOf(SHOP));
-  await app.confirmButton().tap();
+  await app.tap(app.confirmButton());
   await app.see('Updated');
   await expect(app.fare(fare)).toBeVisible();
   expect(await app.countTaps()).toBe(3);
@@ -41,7 +41,7 @@ test('a higher fare while searching takes one tap', async ({ app, account }) => 
   expect(await app.countTaps()).toBe(1);
   expect(await account.reread(order)).toMatchObject({ offeredPrice: fare });
 
-  await app.fare(fare).tap();
+  await app.tap(app.fare(fare));
   await expect(app.dialog('Fare details')).toContainText(/Your changes.*your offer/);
 });
 
@@ -51,7 +51,7 @@ test('wishes and the fare change in one edit', async ({ app, account, driver }) 
   await app.tap('Edit');
   await expect(app.confirmButton()).toBeDisabled();
   await app.tap('Wishes');
-  await app.wish('Child seat').tap();
+  await app.tap(app.wish('Child seat'));
   await app.field('Comment for the driver').fill('У шлагбаума');
   await expect(app.button(`Confirm · ${order.fare + 50} ₽`)).toBeEnabled();
   await expect(app.button('−10 ₽')).toBeDisabled();
@@ -100,13 +100,13 @@ test('stops are reordered and removed, but not a passed one', async ({ app, acco
 
   await app.tap('Move stop 3 up');
   await expect(app.stop(2, FAR)).toBeVisible();
-  await app.confirmButton().tap();
+  await app.tap(app.confirmButton());
   await app.seeHeading('You are on your way');
   expect(labelsOf((await account.reread(order)).stops)).toEqual(labelsOf([NEAR, FAR, SHOP]));
 
   await app.tap('Edit');
   await app.tap('Remove stop 2');
-  await app.confirmButton().tap();
+  await app.tap(app.confirmButton());
   await app.seeHeading('You are on your way');
   expect(labelsOf((await account.reread(order)).stops)).toEqual(labelsOf([NEAR, SHOP]));
 });
@@ -156,7 +156,7 @@ test.describe('under an open editor', () => {
     await app.open(account);
     await app.tap('Edit');
     await app.tap('Wishes');
-    await app.wish('Child seat').tap();
+    await app.tap(app.wish('Child seat'));
     await expect(app.confirmButton()).toBeEnabled();
 
     await driver.advance(order, 'assigned', { childSeat: false });
@@ -192,12 +192,12 @@ test('a price that has lapsed and changed is asked about again', async ({
 
   server.advanceClock(3 * MINUTE);
   await driver.moveTo(order, server.addressOf(SHOP));
-  await app.confirmButton().tap();
+  await app.tap(app.confirmButton());
   await app.see('The price has changed. Check it and confirm again.');
   await expect(app.button(`Confirm · ${lapsed} ₽`)).toBeHidden();
   const fare = await app.priceOn(app.confirmButton());
   expect((await account.reread(order)).fare).toBe(order.fare);
-  await app.confirmButton().tap();
+  await app.tap(app.confirmButton());
   await expect(app.fare(fare)).toBeVisible();
 });
 
@@ -210,14 +210,14 @@ test('two phones edit one order, and both changes stay', async ({ app, secondApp
 
   await secondApp.tap('Add stop');
   await secondApp.pick(NEAR);
-  await secondApp.confirmButton().tap();
+  await secondApp.tap(secondApp.confirmButton());
   await secondApp.see('Updated');
 
   await app.see('Order changed, reloaded');
   await expect(app.stop(1, NEAR)).toBeVisible();
   await expect(app.destination(FAR)).toBeVisible();
   const fare = await app.priceOn(app.confirmButton());
-  await app.confirmButton().tap();
+  await app.tap(app.confirmButton());
   for (const phone of [app, secondApp]) {
     await expect(phone.fare(fare)).toBeVisible();
     await expect(phone.destination(FAR)).toBeVisible();

@@ -7,7 +7,7 @@ test('a trip is rated once, with a comment', async ({ app, account, driver }) =>
   await app.open(account);
   await app.seeHeading('Looking for a car');
   await driver.advance(order, 'completed');
-  await app.role('radio', '4 of 5').tap();
+  await app.tap(app.role('radio', '4 of 5'));
   await app.field('Comment (optional)').fill('Чисто и тихо');
   await app.tap('Send rating');
   await app.see('Thank you for the rating');
@@ -15,7 +15,7 @@ test('a trip is rated once, with a comment', async ({ app, account, driver }) =>
 
   await app.page.reload();
   await app.openTab('History');
-  await app.testId('past-order').tap();
+  await app.tap(app.testId('past-order'));
   await app.see('Чисто и тихо');
   await expect(app.role('img', '4 of 5')).toBeVisible();
   await expect(app.button('Rate the trip')).toBeHidden();
@@ -33,10 +33,10 @@ test.describe('a day later', () => {
 
     await app.page.reload();
     await app.openTab('History');
-    await app.testId('past-order').filter({ hasText: WORK.label }).tap();
+    await app.tap(app.testId('past-order').filter({ hasText: WORK.label }));
     await expect(app.button('Rate the trip')).toBeVisible();
     await app.tap('Back');
-    await app.testId('past-order').filter({ hasText: NEAR.label }).tap();
+    await app.tap(app.testId('past-order').filter({ hasText: NEAR.label }));
     await app.see('Final fare');
     await expect(app.button('Rate the trip')).toBeHidden();
   });
@@ -47,7 +47,7 @@ test('Repeat orders the same trip again', async ({ app, account, driver }) => {
   await driver.advance(past, 'completed');
   await app.open(account);
   await app.openTab('History');
-  await app.testId('past-order').tap();
+  await app.tap(app.testId('past-order'));
   await app.tap('Repeat');
   await expect(app.pickup(HOME)).toBeVisible();
   await app.tap(`Order Comfort · ${past.fare} ₽`);

@@ -32,9 +32,9 @@ test('a card is added through the hosted form and pays for a trip', async ({
   await app.see('Card added');
 
   await app.tap(/^Payment: /);
-  await app.role('radio', /Visa •• 4242/).tap();
+  await app.tap(app.role('radio', /Visa •• 4242/));
   await app.tapInDialog('Done');
-  await app.orderButton().tap();
+  await app.tap(app.orderButton());
   await app.seeHeading('Looking for a car');
   await driver.advance((await account.activeOrders())[0], 'completed');
   await app.see('Paid');
@@ -70,7 +70,7 @@ test('a debt blocks card orders until dispatch confirms the cash', async ({
   await app.tap('Done');
   await app.tap(WORK.label);
   await expect(app.button('Payment: Visa •• 0002')).toBeVisible();
-  await app.orderButton().tap();
+  await app.tap(app.orderButton());
   await app.see('A past trip is unpaid. Pay it first, or choose cash.');
   await app.tap('Back');
 

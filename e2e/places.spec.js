@@ -4,7 +4,7 @@ import { ANOTHER_TOWN, FAR, HOME, NEAR, WORK } from './testing/places.js';
 
 async function orderTo(app, account, place) {
   await app.goTo(place);
-  await app.orderButton().tap();
+  await app.tap(app.orderButton());
   await app.seeHeading('Looking for a car');
   return (await account.activeOrders())[0];
 }
@@ -39,7 +39,7 @@ test('a typed pickup stays when GPS jumps', async ({ app, account, server, conte
   await app.open(account);
   await expect(app.pickup(HOME)).toBeVisible();
   await context.setGeolocation(gpsFix(server.addressOf(FAR)));
-  await app.pickup(FAR).tap();
+  await app.tap(app.pickup(FAR));
   await app.pick(NEAR);
 
   await context.setGeolocation(gpsFix(server.addressOf(HOME)));
@@ -59,7 +59,7 @@ test('a coarse fix must be confirmed before ordering', async ({
   await app.goTo(WORK);
   await expect(app.button(/^Order Economy · /)).toBeDisabled();
   await app.tap('Yes, pick me up here');
-  await app.orderButton().tap();
+  await app.tap(app.orderButton());
   await app.seeHeading('Looking for a car');
 });
 
@@ -95,11 +95,11 @@ test('a house that the data lacks keeps its typed number', async ({ app, account
   await app.tap(/Where to\?/);
   await app.type('Destination address', missing.typed);
   await expect(app.result(missing)).toContainText('Not on our map: show us where it is');
-  await app.result(missing).tap();
+  await app.tap(app.result(missing));
   await app.seeHeading('Destination address');
   await app.tap('Done');
 
-  await app.orderButton().tap();
+  await app.tap(app.orderButton());
   await app.seeHeading('Looking for a car');
   expect(await account.activeOrders()).toMatchObject([{ destination: { label: missing.label } }]);
 });

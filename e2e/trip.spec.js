@@ -18,10 +18,10 @@ test.describe('on the map', () => {
     await expect(app.testId('map-marker-destination')).toBeInViewport();
     await expect.poll(() => countRoutePixels(app)).toBeGreaterThan(500);
     const economyFare = await app.priceOn(app.orderButton());
-    await app.tariff('Comfort').tap();
+    await app.tap(app.tariff('Comfort'));
     const fare = await app.priceOn(app.button(/^Order Comfort/));
     expect(fare).toBeGreaterThan(economyFare);
-    await app.orderButton().tap();
+    await app.tap(app.orderButton());
 
     await app.seeHeading('Looking for a car');
     await expect(app.fare(fare)).toBeVisible();
@@ -64,9 +64,9 @@ test.describe('with simulated drivers', () => {
   test('a car is found and drives the trip to its end', async ({ app, account }) => {
     await app.open(account);
     await app.goTo(NEAR);
-    await app.tariff('Comfort').tap();
+    await app.tap(app.tariff('Comfort'));
     const fare = await app.priceOn(app.button(/^Order Comfort/));
-    await app.orderButton().tap();
+    await app.tap(app.orderButton());
 
     await expect(app.heading('Trip completed')).toBeVisible({ timeout: 120_000 });
     await expect(app.finalFare()).toHaveText(`${fare} ₽`);
@@ -75,7 +75,7 @@ test.describe('with simulated drivers', () => {
 
 test.describe('taps from launch to an ordered car', () => {
   async function order(app, tariff) {
-    await app.button(new RegExp(`^Order ${tariff} ·`)).tap();
+    await app.tap(new RegExp(`^Order ${tariff} ·`));
     await app.seeHeading('Looking for a car');
     return app.countTaps();
   }
@@ -94,7 +94,7 @@ test.describe('taps from launch to an ordered car', () => {
   }) => {
     await app.open(account);
     await app.goTo(WORK);
-    await app.tariff('Comfort').tap();
+    await app.tap(app.tariff('Comfort'));
     expect(await order(app, 'Comfort')).toBe(4);
     await driver.advance((await account.activeOrders())[0], 'completed');
 
@@ -109,7 +109,7 @@ test('the session and the active order survive a reload', async ({ app, account,
   await app.signIn();
   await app.page.reload();
   await app.goTo(WORK);
-  await app.orderButton().tap();
+  await app.tap(app.orderButton());
   await app.seeHeading('Looking for a car');
   const order = await driver.advance((await account.activeOrders())[0], 'arriving');
 
@@ -145,8 +145,8 @@ test.describe('in a Russian browser', () => {
     await app.open(account);
     await app.tap(/Куда едем\?/);
     await app.type('Конечный адрес', WORK.typed);
-    await app.result(WORK).tap();
-    await app.tariff('Комфорт').tap();
+    await app.tap(app.result(WORK));
+    await app.tap(app.tariff('Комфорт'));
     await app.tap(/^Заказать Комфорт · \d+\s₽$/);
     await app.seeHeading('Ищем машину');
     await expect(app.page.locator('html')).toHaveAttribute('lang', 'ru');

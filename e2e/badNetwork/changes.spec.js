@@ -24,7 +24,7 @@ test.describe('an edit', () => {
       await app.changeDestination(FAR);
       const fare = await app.priceOn(app.confirmButton());
       const endFault = network[fault]('PATCH');
-      await app.confirmButton().tap();
+      await app.tap(app.confirmButton());
       await app.see(EDIT_UNCONFIRMED);
 
       endFault();
@@ -63,7 +63,7 @@ test.describe('an edit', () => {
       const order = await openOrder({ app, account, network });
       await app.changeDestination(FAR);
       const edit = network[fault]('PATCH');
-      await app.confirmButton().tap();
+      await app.tap(app.confirmButton());
       await edit.caught;
 
       network.restore();

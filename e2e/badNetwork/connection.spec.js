@@ -73,7 +73,7 @@ for (const [direction, offsetMs] of [
     await app.page.clock.setSystemTime(Date.now() + offsetMs);
     await app.open(account);
     await app.goTo(WORK);
-    await app.orderButton().tap();
+    await app.tap(app.orderButton());
     await app.seeHeading('Looking for a car');
     await driver.advance((await account.activeOrders())[0], 'assigned');
     await expect(app.role('timer')).toHaveText(/^[1-5]:\d\d\s*to pickup$/);
@@ -85,7 +85,7 @@ test('ordering works while the browser claims to be offline', async ({ app, acco
   await app.open(account);
   await app.goTo(WORK);
   await app.page.evaluate(() => window.dispatchEvent(new Event('offline')));
-  await app.orderButton().tap();
+  await app.tap(app.orderButton());
   await app.seeHeading('Looking for a car');
   await driver.advance((await account.activeOrders())[0], 'assigned');
   await app.seeHeading('A driver took your order');

@@ -5,7 +5,7 @@ const UNCONFIRMED = 'Your order is not confirmed. Sending it again never orders 
 
 test.beforeEach(async ({ app, account, network }) => {
   // With no live events, only replies tell the app what happened.
-  network.deafenSocket();
+  await network.cutSocket();
   await app.open(account);
   await app.goTo(WORK);
   await expect(app.orderButton()).toBeEnabled();
@@ -20,7 +20,7 @@ async function expectOneOrder({ app, account }) {
 
 test('a lost request is unconfirmed until Retry', async ({ app, account, network }) => {
   network.dropRequests('POST /v1/orders');
-  await app.orderButton().tap();
+  await app.tap(app.orderButton());
   await app.see(UNCONFIRMED);
   expect(await account.activeOrders()).toEqual([]);
 
@@ -32,7 +32,7 @@ test('a lost request is unconfirmed until Retry', async ({ app, account, network
 test('after a lost reply the app finds its order by itself', async ({ app, account, network }) => {
   network.dropRequests('GET');
   network.dropReplies('POST /v1/orders');
-  await app.orderButton().tap();
+  await app.tap(app.orderButton());
   await app.see(UNCONFIRMED);
 
   network.restore();
@@ -49,7 +49,7 @@ test('a double tap on a slow network orders once', async ({ app, account, networ
 
 test('a reload before the reply shows the order', async ({ app, account, network }) => {
   const reply = network.holdReplies('POST /v1/orders');
-  await app.orderButton().tap();
+  await app.tap(app.orderButton());
   await reply.caught;
 
   await app.page.reload();
@@ -63,7 +63,7 @@ test('a reload before the request arrives shows the draft, which orders once eve
   request,
 }) => {
   const first = network.holdRequests('POST /v1/orders');
-  await app.orderButton().tap();
+  await app.tap(app.orderButton());
   const delayed = await first.caught;
 
   network.restore();
@@ -71,7 +71,7 @@ test('a reload before the request arrives shows the draft, which orders once eve
   await app.see(UNCONFIRMED);
   await expect(app.destination(WORK)).toBeVisible();
   expect(await account.activeOrders()).toEqual([]);
-  await app.orderButton().tap();
+  await app.tap(app.orderButton());
   await app.seeHeading('Looking for a car');
 
   await request.fetch(delayed);

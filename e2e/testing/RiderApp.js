@@ -31,19 +31,26 @@ export class RiderApp {
   amount = (caption) => this.text(caption).locator('+ *');
   finalFare = () => this.amount('Final fare');
 
-  tap = (name) => this.button(name).tap();
   see = (text) => expect(this.text(text)).toBeVisible();
   seeHeading = (name) => expect(this.heading(name)).toBeVisible();
-  openTab = (name) => this.role('tab', new RegExp(`${name}$`)).tap();
-  tapInDialog = (name) => this.role('dialog').getByRole('button', { name, exact: true }).tap();
+  openTab = (name) => this.tap(this.role('tab', new RegExp(`${name}$`)));
+  tapInDialog = (name) => this.tap(this.role('dialog').getByRole('button', { name, exact: true }));
   /** Since the page was loaded. */
   countTaps = () => this.page.evaluate(() => window.tapCount);
+
+  /** Taps a locator, or the button of that name, where the rider can see it with no scrolling. */
+  async tap(target) {
+    const locator = target.tap ? target : this.button(target);
+    // A sheet may still be sliding in.
+    await expect(locator).toBeInViewport();
+    await locator.tap({ scroll: 'none' });
+  }
 
   /** Launches the app, signed in if there is an `account`. */
   async open(account) {
     await this.page.addInitScript(() => {
       window.tapCount = 0;
-      window.addEventListener('pointerdown', () => window.tapCount++, { capture: true });
+      window.addEventListener('click', () => window.tapCount++, { capture: true });
     });
     if (account) {
       const session = JSON.stringify(await account.newSession());
@@ -73,7 +80,7 @@ export class RiderApp {
   /** On Address search. */
   async pick(place) {
     await this.type(/ address$/, place.typed);
-    await this.result(place).tap();
+    await this.tap(this.result(place));
   }
 
   /** From the Map to Order setup. */

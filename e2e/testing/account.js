@@ -14,15 +14,19 @@ export async function nextCode(server, phone, ask) {
 }
 
 /** A rider over the API alone: it sets the scene for a test, and says what the server holds. */
-export async function openAccount(server, request, { phone = PHONE, referralCode } = {}) {
+export async function openAccount(server, { phone = PHONE, referralCode } = {}) {
   let session;
 
   async function call(method, path, data) {
-    const headers = { 'idempotency-key': randomUUID() };
+    const headers = { 'content-type': 'application/json', 'idempotency-key': randomUUID() };
     if (session) headers.authorization = `Bearer ${session.accessToken}`;
-    const response = await request.fetch(server.url + path, { method, headers, data });
+    const response = await fetch(server.url + path, {
+      method,
+      headers,
+      body: JSON.stringify(data),
+    });
     const text = await response.text();
-    if (!response.ok()) throw new Error(`${method} ${path}: ${response.status()} ${text}`);
+    if (!response.ok) throw new Error(`${method} ${path}: ${response.status} ${text}`);
     return text && JSON.parse(text);
   }
   const get = (path) => call('GET', path);
@@ -63,7 +67,8 @@ export async function openAccount(server, request, { phone = PHONE, referralCode
     async addCard(kind) {
       const { url } = await call('POST', '/v1/cards/form');
       const form = { number: TEST_CARDS[kind].number, expiry: '12/99', cvc: '123' };
-      await expect(await request.post(url, { form })).toBeOK();
+      const response = await fetch(url, { method: 'POST', body: new URLSearchParams(form) });
+      expect(response.url).toContain('/v1/cards/done');
     },
   };
 }

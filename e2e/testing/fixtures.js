@@ -61,7 +61,7 @@ export const test = base.extend({
     await server.close();
   },
 
-  account: async ({ server, request }, use) => use(await openAccount(server, request)),
+  account: async ({ server }, use) => use(await openAccount(server)),
 
   driver: ({ server }, use) => use(createDriver(server)),
 
