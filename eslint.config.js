@@ -51,8 +51,12 @@ export default defineConfig([
     files: ['app/**/*.js'],
     extends: [expo],
     settings: { react: { version: '19' } },
-    // These parse every imported package, and Metro's export already proves that imports resolve.
-    rules: { 'import/namespace': 'off', 'import/no-unresolved': 'off' },
+    // Metro's export already proves that imports resolve, and libraries document their default export.
+    rules: {
+      'import/namespace': 'off',
+      'import/no-unresolved': 'off',
+      'import/no-named-as-default-member': 'off',
+    },
   },
   {
     files: TESTS.map((glob) => `app/${glob}`),

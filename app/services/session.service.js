@@ -1,8 +1,10 @@
 import { useMutation } from '@tanstack/react-query';
+import { useState } from 'react';
 
 import { CODE_RESEND_S } from '../../rules/limits.js';
+import { randomId } from '../platform/randomId';
 import { keepTokens, useSessionStore } from '../stores/session.store';
-import { http } from './http';
+import { http, withRequestKey } from './http';
 import { clearLocalData, endSession } from './localData';
 import { queryClient } from './queryCache';
 
@@ -17,16 +19,23 @@ async function requestCode(phone) {
 
 export const useRequestCode = () => useMutation({ mutationFn: requestCode });
 
-export const useSignIn = () =>
-  useMutation({
+export function useSignIn() {
+  // With the same key a code works again, in case the reply to it was lost.
+  const [key] = useState(randomId);
+  return useMutation({
     async mutationFn(credentials) {
-      const { user, ...tokens } = await http.post('/v1/auth/verify', credentials);
+      const { user, ...tokens } = await http.post(
+        '/v1/auth/verify',
+        credentials,
+        withRequestKey(key),
+      );
       // The last rider's data may be left over if their secure store became unreadable.
       await clearLocalData();
       queryClient.setQueryData(['rider'], user);
       await keepTokens(tokens);
     },
   });
+}
 
 export const useSignOut = () =>
   useMutation({

@@ -1,4 +1,4 @@
-import { useState } from 'react';
+import { useEffect, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { checkOffer } from '../../../../rules/offer.js';
@@ -15,15 +15,28 @@ import useDispatcher from '../parts/useDispatcher';
 
 const RAISES = [20, 50];
 
+const sayUpdated = () => showToast(t('edit.updated'));
+
+const holds = (order, { offeredPrice = order.fare, tariff = order.tariff }) =>
+  order.fare === offeredPrice && order.tariff === tariff;
+
 /** One-tap ways to find a car sooner, or to find one at all after a search has failed. */
 export default function SearchOptions({ order }) {
   const dispatcher = useDispatcher();
-  const edit = useOrderEdit(order, () => showToast(t('edit.updated')));
+  const edit = useOrderEdit(order, sayUpdated);
   const [isChoosingTariff, setChoosingTariff] = useState(false);
   const hasFailed = order.status === 'no_cars';
   const raises = RAISES.filter(
     (raise) => !checkOffer(order.tariff, order.estimate, order.fare + raise),
   );
+
+  const { reset } = edit;
+  const wentThrough = edit.isOvertaken && holds(order, edit.sent);
+  useEffect(() => {
+    if (!wentThrough) return;
+    sayUpdated();
+    reset();
+  }, [wentThrough, reset]);
 
   function chooseTariff(change) {
     setChoosingTariff(false);
