@@ -85,8 +85,14 @@ export const test = base.extend({
     const { page } = app;
     const { lat: latitude, lon: longitude } = places.HOME;
     await page.context().setGeolocation({ latitude, longitude, accuracy: 10 });
-    if (textScale > 1)
-      page.on('load', () => page.addStyleTag({ content: largeTextCss(textScale) }));
+    await page.addInitScript(
+      (css) => {
+        const sheet = new CSSStyleSheet();
+        sheet.replaceSync(css);
+        document.adoptedStyleSheets = [sheet];
+      },
+      textScale > 1 ? largeTextCss(textScale) : '',
+    );
 
     await use(async (title) => {
       await settle(page);
