@@ -1,14 +1,32 @@
-import { Text } from 'react-native';
+import { Platform, Text } from 'react-native';
 
-import { colors, maxTextScale, typeScale } from '../constants/theme';
+import { colors, typeScale } from '../constants/theme';
+
+// Large figures are readable already, and would not fit a small phone at twice the size.
+const MAX_SCALES = { title: 1.5, amount: 1.4, offer: 1.1 };
+
+// A phone scales text by itself; a browser does so only for sizes in rem.
+const scalable = (pixels, maxScale) => `min(${pixels / 16}rem, ${pixels * maxScale}px)`;
 
 /** `variant` is a key of the type scale, and `tone` a key of the colours. */
-export default function AppText({ variant = 'body', tone = 'text', centred, style, ...props }) {
+export default function AppText({
+  variant = 'body',
+  tone = 'text',
+  maxScale = MAX_SCALES[variant] ?? 2,
+  centred,
+  style,
+  ...props
+}) {
+  const type = typeScale[variant];
   return (
     <Text
-      maxFontSizeMultiplier={maxTextScale(variant)}
+      maxFontSizeMultiplier={maxScale}
       style={[
-        typeScale[variant],
+        type,
+        Platform.OS === 'web' && {
+          fontSize: scalable(type.fontSize, maxScale),
+          lineHeight: scalable(type.lineHeight, maxScale),
+        },
         { color: colors[tone] },
         centred && { textAlign: 'center' },
         style,

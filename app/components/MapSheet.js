@@ -8,6 +8,8 @@ import Sheet, { HANDLE_HEIGHT } from './Sheet';
 
 const TOP_BAR_HEIGHT = sizes.target + 2 * space.s;
 const LEAST_MAP_HEIGHT = 150;
+// With more than this out of sight, as with large text, the sheet stays up and scrolls.
+const MOST_HIDDEN_HEIGHT = 140;
 
 function useHeight() {
   const [height, setHeight] = useState(0);
@@ -32,8 +34,10 @@ export default function MapSheet({ ref, renderMap, top, footer, isTab, more, chi
 
   const room = areaHeight - insets.top;
   const contentHeight = restHeight + (more ? moreHeight : 0);
-  const resting = Math.min(restHeight + HANDLE_HEIGHT, room - LEAST_MAP_HEIGHT);
+
   const raised = Math.min(contentHeight + HANDLE_HEIGHT, room - TOP_BAR_HEIGHT);
+  const lowered = Math.min(restHeight + HANDLE_HEIGHT, room - LEAST_MAP_HEIGHT);
+  const resting = restHeight - lowered > MOST_HIDDEN_HEIGHT ? raised : lowered;
   const padding = { top: insets.top + Math.max(TOP_BAR_HEIGHT, topHeight), bottom: resting };
 
   const raise = () => sheet.current.raise();

@@ -31,7 +31,7 @@ export default function RoutePoint({
           <View style={[styles.line, kind !== 'pickup' && !isAlone && styles.drawn]} />
           <View style={[styles.disc, kind === 'destination' && styles.goal]}>
             {kind === 'stop' ? (
-              <AppText variant="caption" tone="accent" allowFontScaling={false}>
+              <AppText variant="caption" tone="accent" maxScale={1}>
                 {number}
               </AppText>
             ) : (
@@ -45,9 +45,7 @@ export default function RoutePoint({
           <View style={[styles.line, kind !== 'destination' && !isAlone && styles.drawn]} />
         </View>
         <View style={styles.texts}>
-          <AppText numberOfLines={2} tone={isEmpty || kind === 'passed' ? 'hint' : 'text'}>
-            {title}
-          </AppText>
+          <AppText tone={isEmpty || kind === 'passed' ? 'hint' : 'text'}>{title}</AppText>
           {detail ? (
             <AppText variant="caption" tone="hint">
               {detail}
@@ -61,9 +59,12 @@ export default function RoutePoint({
 }
 
 const styles = StyleSheet.create({
-  row: { flexDirection: 'row', alignItems: 'center' },
+  row: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', justifyContent: 'flex-end' },
+  // With large text the buttons wrap beneath the address, rather than squeeze it.
   place: {
-    flex: 1,
+    flexGrow: 1,
+    flexShrink: 1,
+    flexBasis: 200,
     minHeight: sizes.target,
     alignSelf: 'stretch',
     flexDirection: 'row',

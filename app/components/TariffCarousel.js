@@ -30,7 +30,7 @@ function TariffCard({ code, price, isExact, extra, isChosen, onPress }) {
       </AppText>
       {extra ? (
         <View style={styles.extra}>
-          <AppText variant="caption" tone="accent" maxFontSizeMultiplier={1.2}>
+          <AppText variant="caption" tone="accent" maxScale={1.2}>
             {extra}
           </AppText>
         </View>

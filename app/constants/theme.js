@@ -35,6 +35,3 @@ export const typeScale = {
   amount: { fontFamily: fonts.bold, fontSize: 28, lineHeight: 34 },
   offer: { fontFamily: fonts.bold, fontSize: 50, lineHeight: 60 },
 };
-
-// Large figures are readable already, and would not fit a small phone at twice the size.
-export const maxTextScale = (variant) => ({ title: 1.5, amount: 1.4, offer: 1.1 })[variant] ?? 2;

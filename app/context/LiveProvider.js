@@ -31,6 +31,7 @@ const retryFailedQueries = () =>
   queryClient.invalidateQueries({ predicate: ({ state }) => state.status === 'error' });
 
 function startListening() {
+  let isSocketUp = false;
   const outbox = createOutboxSender({
     send: (type, data) => live.send(type, data),
     onDelivered: rememberMessage,
@@ -45,8 +46,13 @@ function startListening() {
   };
   const live = connectLive({
     getToken: () => useSessionStore.getState().tokens?.accessToken,
-    onDown: askServer,
+    onDown() {
+      isSocketUp = false;
+      askServer();
+    },
     onOpen() {
+      isSocketUp = true;
+      retryFailedQueries();
       catchUp();
       outbox.resume();
     },
@@ -62,9 +68,11 @@ function startListening() {
     outbox.stop,
     onForeground(live.restart),
     onNetworkChange(live.restart),
-    useConnectionStore.subscribe(({ isOnline }) =>
-      isOnline ? retryFailedQueries() : live.check(),
-    ),
+    useConnectionStore.subscribe(({ isOnline }) => {
+      if (!isOnline) live.check();
+      // If the socket lived through it there was no outage, and the same call would fail again.
+      else if (!isSocketUp) retryFailedQueries();
+    }),
   ];
   return () => stops.forEach((stop) => stop());
 }

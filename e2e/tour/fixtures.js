@@ -11,7 +11,6 @@ export { expect };
 
 // The app is not a Node module, but Playwright compiles whatever is required.
 const require = createRequire(import.meta.url);
-const theme = require('../../app/constants/theme.js');
 const textsIn = (locale) =>
   require(`../../app/constants/texts/${locale.slice(0, 2)}/index.js`).default;
 
@@ -22,16 +21,6 @@ const TOWN = osm ? { osm, name, area } : {};
 // On a real town, TOUR_PLACES lists home, work, a shop and a far place, with semicolons between.
 const ROLES = ['HOME', 'WORK', 'SHOP', 'FAR'];
 const typedPlaces = TOUR_PLACES?.split(';') ?? ROLES.map((role) => demoPlaces[role].typed);
-
-/** A browser has no system text size, so this enlarges each style as a phone would. */
-function largeTextCss(scale) {
-  const rules = Object.entries(theme.typeScale).map(([variant, { fontSize, lineHeight }]) => {
-    const by = Math.min(scale, theme.maxTextScale(variant));
-    return `[style*="font-size: ${fontSize}px"] {
-      font-size: ${fontSize * by}px !important; line-height: ${lineHeight * by}px !important }`;
-  });
-  return rules.join('\n');
-}
 
 /** Waits until two pictures in a row agree, or gives up on a screen that keeps moving. */
 async function settle(page) {
@@ -85,14 +74,8 @@ export const test = base.extend({
     const { page } = app;
     const { lat: latitude, lon: longitude } = places.HOME;
     await page.context().setGeolocation({ latitude, longitude, accuracy: 10 });
-    await page.addInitScript(
-      (css) => {
-        const sheet = new CSSStyleSheet();
-        sheet.replaceSync(css);
-        document.adoptedStyleSheets = [sheet];
-      },
-      textScale > 1 ? largeTextCss(textScale) : '',
-    );
+    const browser = await page.context().newCDPSession(page);
+    await browser.send('Page.setFontSizes', { fontSizes: { standard: 16 * textScale } });
 
     await use(async (title) => {
       await settle(page);

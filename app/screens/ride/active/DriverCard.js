@@ -12,11 +12,11 @@ function Plate({ plate }) {
   const [, letter, digits, letters, region] = plate.replaceAll(' ', '').match(RUSSIAN_PLATE) ?? [];
   return (
     <View accessible role="img" aria-label={t('active.plate', { plate })} style={styles.plate}>
-      <AppText variant="title" tone="onAccent" maxFontSizeMultiplier={1.2} style={styles.number}>
+      <AppText variant="title" tone="onAccent" maxScale={1.2} style={styles.number}>
         {region ? `${letter}\u2009${digits}\u2009${letters}` : plate}
       </AppText>
       {region && (
-        <AppText variant="strong" tone="onAccent" maxFontSizeMultiplier={1.2} style={styles.region}>
+        <AppText variant="strong" tone="onAccent" maxScale={1.2} style={styles.region}>
           {region}
         </AppText>
       )}

@@ -20,13 +20,13 @@ function Action({ icon, title, label = title, tone = 'accent', badge, busy, ...p
         {busy ? <Spinner /> : <Icon name={icon} tone={tone} />}
         {badge > 0 && (
           <View style={styles.badge}>
-            <AppText variant="caption" tone="onAccent" allowFontScaling={false}>
+            <AppText variant="caption" tone="onAccent" maxScale={1}>
               {badge}
             </AppText>
           </View>
         )}
       </View>
-      <AppText variant="caption" centred maxFontSizeMultiplier={1.3}>
+      <AppText variant="caption" centred maxScale={1.3}>
         {title}
       </AppText>
     </Touch>
