@@ -9,6 +9,7 @@ import { JOB_HANDLERS } from './jobs/handlers.js';
 import { JobQueue } from './jobs/JobQueue.js';
 import { schedulePruning } from './jobs/prune.js';
 import { LiveHub } from './live/LiveHub.js';
+import { endRefusedUpgrade } from './live/routes.js';
 import { createMetrics } from './monitoring/metrics.js';
 import { readTownSettings } from './places/townSettings.js';
 import { refuse } from './Refusal.js';
@@ -78,6 +79,7 @@ export async function createServer(settings, options = {}) {
     done();
   });
   app.addHook('onResponse', logResponse);
+  app.addHook('onResponse', endRefusedUpgrade);
   app.setErrorHandler(answerError);
   app.setNotFoundHandler(() => refuse('not_found'));
 

@@ -67,6 +67,13 @@ export const saveWrongTries = statement((db, p) =>
     .set({ wrongTries: p.wrongTries })
     .where('phoneHash', '=', p.phoneHash),
 );
+// With no `sentAt` to wait from, the number may ask for a new code at once.
+export const keepUsedCode = statement((db, p) =>
+  db
+    .updateTable('signInCodes')
+    .set({ codeHash: p.codeHash, sentAt: 0 })
+    .where('phoneHash', '=', p.phoneHash),
+);
 export const deleteCode = deleteBy('signInCodes', 'phoneHash');
 
 /** Adds one to a counter, or starts it again when its window has passed. */

@@ -52,8 +52,12 @@ export function signInRoutes(app, ctx) {
   );
   app.post(
     '/v1/auth/verify',
-    operation('Sign in with the code', { body: credentials }, tokens.extend({ user })),
-    ({ body }) => signIn(ctx, body),
+    operation(
+      'Sign in with the code',
+      { headers: field.keyHeaders.partial(), body: credentials },
+      tokens.extend({ user }),
+    ),
+    ({ body, headers }) => signIn(ctx, body, headers['idempotency-key']),
   );
   app.post(
     '/v1/auth/refresh',

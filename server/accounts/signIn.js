@@ -44,9 +44,9 @@ async function register(ctx, tx, phone, typedReferralCode) {
 }
 
 /** A wrong code is refused after the commit, so the try counts. A wrong referral undoes everything. */
-export async function signIn(ctx, { phone, code, referralCode }) {
+export async function signIn(ctx, { phone, code, referralCode }, key) {
   const signedIn = await ctx.db.transaction(async (tx) => {
-    if (!(await spendCode(ctx, tx, phone, code))) return null;
+    if (!(await spendCode(ctx, tx, phone, code, key))) return null;
     const user =
       (await tx.get(queries.lockUserByPhone, { phone })) ??
       (await register(ctx, tx, phone, referralCode));

@@ -10,7 +10,8 @@ const MAX_WRONG_TRIES = 5;
 const UNUSED_CODES_PER_HOUR = 5;
 
 const hashPhone = ({ secrets }, phone) => secrets.keyedHash(`phone ${phone}`);
-const hashCode = ({ secrets }, phone, code) => secrets.keyedHash(`code ${phone} ${code}`);
+const hashCode = ({ secrets }, phone, code, key = '') =>
+  secrets.keyedHash(`code ${phone} ${code} ${key}`);
 
 async function countAgainstLimits({ secrets, settings }, tx, { phoneHash, address, now }) {
   const limits = [
@@ -56,16 +57,20 @@ export async function sendCode({ secrets, dispatch }, job) {
   if (sms) await dispatch.send({ ...job, payload: JSON.stringify(sms) });
 }
 
-/** Uses up the code if it is right, and counts the try if it is not. */
-export async function spendCode(ctx, tx, phone, code) {
+/**
+ * Uses up the code if it is right, and counts the try if it is not. A code used with a request `key`
+ * works again with that key alone, in case the reply was lost.
+ */
+export async function spendCode(ctx, tx, phone, code, key) {
   const phoneHash = hashPhone(ctx, phone);
   const sent = await tx.get(queries.lockCode, { phoneHash });
   if (!sent || sent.wrongTries >= MAX_WRONG_TRIES || ctx.now() >= sent.expiresAt) return false;
-  if (sent.codeHash !== hashCode(ctx, phone, code)) {
+  const boundToKey = hashCode(ctx, phone, code, key);
+  if (sent.codeHash !== hashCode(ctx, phone, code) && sent.codeHash !== boundToKey) {
     tx.run(queries.saveWrongTries, { phoneHash, wrongTries: sent.wrongTries + 1 });
     return false;
   }
-  tx.run(queries.deleteCode, { phoneHash });
+  tx.run(key ? queries.keepUsedCode : queries.deleteCode, { phoneHash, codeHash: boundToKey });
   tx.run(queries.deleteCounter, { key: phoneHash });
   return true;
 }

@@ -82,7 +82,7 @@ function withdraw(order, event, ctx) {
 
 function settleDebt(order) {
   demand(order, order.paymentStatus === 'unpaid', 'The order is not unpaid.');
-  return paid();
+  return { ...paid(), settledInCash: true };
 }
 
 function allowChat(order) {

@@ -29,6 +29,7 @@ export const optionalText = (max) =>
     .transform((value) => value || null);
 
 export const identifier = z.string().overwrite(clean).min(1).max(200);
+export const keyHeaders = z.looseObject({ 'idempotency-key': identifier });
 export const idParams = z.object({ id: identifier });
 
 export const phone = z

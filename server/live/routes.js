@@ -47,6 +47,12 @@ function serveSocket(ctx, socket, session) {
   });
 }
 
+/** Node hands over the connection of any upgrade request, so one that got a plain answer is ours to end. */
+export function endRefusedUpgrade({ raw }, reply, done) {
+  if (raw.upgrade) raw.socket.destroySoon();
+  done();
+}
+
 export async function liveRoutes(app, ctx) {
   // In a scope of its own, the plugin's hooks stay off the other routes.
   await app.register(async (scope) => {

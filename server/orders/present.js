@@ -36,6 +36,7 @@ export function presentOrder(order) {
     changes: order.changes,
     paymentMethod: order.paymentMethod,
     paymentStatus: order.paymentStatus,
+    settledInCash: order.settledInCash === true,
     cardId: order.cardId,
     cardLast4: order.cardLast4,
     bonusApplied: order.bonusApplied,

@@ -1,4 +1,4 @@
-import { idParams as params } from '../http/fields.js';
+import { idParams as params, keyHeaders as headers } from '../http/fields.js';
 import { operation } from '../http/openApi.js';
 import { retryPayment } from '../payments/charges.js';
 import { routeAhead } from './car.js';
@@ -24,7 +24,7 @@ export const readOwnOrder = async ({ db }, request) =>
   visibleTo(request.session.userId, await readOrder(db, request.params.id));
 
 export function orderRoutes(app, ctx) {
-  const { keyHeaders: headers, order } = schemas;
+  const { order } = schemas;
   const action = (summary, body, answer = order) => operation(summary, { params, body }, answer);
 
   app.post(

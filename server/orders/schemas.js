@@ -8,8 +8,6 @@ const priceLock = z.string().max(4000).nullish();
 const stars = z.int().min(1).max(5);
 const fixed = z.never('Cannot be changed on an order').optional();
 
-export const keyHeaders = z.looseObject({ 'idempotency-key': field.identifier });
-
 export const tripBody = z.object({
   pickup: field.address,
   stops: field.optional(field.stops, []),
@@ -92,6 +90,7 @@ export const order = z
     ),
     paymentMethod: field.paymentMethod,
     paymentStatus: z.enum(['none', 'pending', 'paid', 'unpaid']),
+    settledInCash: z.boolean(),
     cardId: z.uuid().nullable(),
     cardLast4: z.string().nullable(),
     bonusApplied: field.roubles,
