@@ -43,7 +43,9 @@ test('an offer keeps its distance from a new estimate, clamped but not forgotten
 
 test('an offer that the order has outrun is taken back', () => {
   expect(layer(comfort({ status: 'assigned' }), typed(260, comfort()))).toEqual({
-    ...{ min: 300, max: 750, value: 300 },
+    min: 300,
+    max: 750,
+    value: 300,
     dropped: { code: 'fare_locked' },
   });
 });
