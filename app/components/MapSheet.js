@@ -9,7 +9,7 @@ import Sheet, { HANDLE_HEIGHT } from './Sheet';
 const TOP_BAR_HEIGHT = sizes.target + 2 * space.s;
 const LEAST_MAP_HEIGHT = 150;
 // With more than this out of sight, as with large text, the sheet stays up and scrolls.
-const MOST_HIDDEN_HEIGHT = 140;
+const MOST_HIDDEN_HEIGHT = 100;
 
 function useHeight() {
   const [height, setHeight] = useState(0);

@@ -51,5 +51,5 @@ const styles = StyleSheet.create({
   // One short action sits beside the text; longer ones wrap beneath it.
   text: { flexGrow: 1, flexShrink: 1, flexBasis: 120, paddingVertical: space.s },
   actions: { flexDirection: 'row', flexWrap: 'wrap', flexShrink: 1, columnGap: space.gutter },
-  action: { justifyContent: 'center' },
+  action: { flexShrink: 1, justifyContent: 'center' },
 });

@@ -96,7 +96,10 @@ export const test = base.extend({
       tap: (key) => app.button(say(key)).last().tap(),
       see: (key) => expect(app.text(say(key)).first()).toBeVisible(),
       tab: (tab) => app.role('tab', new RegExp(`${say(`tabs.${tab}`).source.slice(1)}$`)).tap(),
-      tariff: (code) => app.role('radio', say(`tariffs.${code}.name`)).tap(),
+      async tariff(code) {
+        await expect(app.button(say('fare.details'))).toBeVisible();
+        await app.role('radio', say(`tariffs.${code}.name`)).tap();
+      },
       async pick(place) {
         await expect(app.page.locator('input:focus')).toBeVisible();
         await app.page.keyboard.type(place.typed);

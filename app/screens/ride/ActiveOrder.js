@@ -10,7 +10,7 @@ import Screen from '../../components/Screen';
 import { t } from '../../constants/i18n';
 import { useOrder } from '../../services/orders.service';
 import { serverNow, useIsOnline } from '../../stores/connection.store';
-import AlertsNote from './AlertsNote';
+import AlertsNote from './active/AlertsNote';
 import CarTabs from './active/CarTabs';
 import DriverCard from './active/DriverCard';
 import EndedOrder from './active/EndedOrder';

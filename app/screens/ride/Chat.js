@@ -14,8 +14,8 @@ import { useOrder } from '../../services/orders.service';
 import { markSeen } from '../../stores/chatSeen.store';
 import { useIsOnline } from '../../stores/connection.store';
 import { useOutboxStore } from '../../stores/outbox.store';
-import ChatComposer from './ChatComposer';
-import ChatMessages from './ChatMessages';
+import ChatComposer from './chat/ChatComposer';
+import ChatMessages from './chat/ChatMessages';
 
 export default function Chat({ route: { params } }) {
   const { orderId } = params;

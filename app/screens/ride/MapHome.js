@@ -12,7 +12,7 @@ import { useIsOnline } from '../../stores/connection.store';
 import { changeDraft } from '../../stores/draft.store';
 import { useRiderPosition } from '../../stores/location.store';
 import ActiveOrderLinks from './home/ActiveOrderLinks';
-import DebtNotice from './DebtNotice';
+import DebtNotice from './home/DebtNotice';
 import DestinationShortcuts from './home/DestinationShortcuts';
 import LocationNotice from './parts/LocationNotice';
 import PickupPoint from './parts/PickupPoint';

@@ -11,7 +11,7 @@ import { t } from '../../../constants/i18n';
 import { colors, space } from '../../../constants/theme';
 import { useUnreadCount } from '../../../services/chat.service';
 import CancelDialog from '../parts/CancelDialog';
-import useSendLocation from '../useSendLocation';
+import useSendLocation from '../parts/useSendLocation';
 
 function Action({ icon, title, label = title, tone = 'accent', badge, busy, ...props }) {
   return (

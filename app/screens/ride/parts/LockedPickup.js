@@ -7,7 +7,7 @@ import RoutePoint from '../../../components/RoutePoint';
 import { formatAddress } from '../../../constants/format';
 import { t } from '../../../constants/i18n';
 import CancelDialog from './CancelDialog';
-import useSendLocation from '../useSendLocation';
+import useSendLocation from './useSendLocation';
 
 /** An order's pickup cannot be edited, so a tap on it offers the two ways round that. */
 export default function LockedPickup({ order }) {

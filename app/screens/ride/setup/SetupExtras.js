@@ -8,7 +8,7 @@ import Segments from '../../../components/Segments';
 import WishesForm from '../../../components/WishesForm';
 import { t } from '../../../constants/i18n';
 import { changeDraft } from '../../../stores/draft.store';
-import SaveTemplateDialog from '../SaveTemplateDialog';
+import SaveTemplateDialog from './SaveTemplateDialog';
 
 const CAR_COUNTS = Array.from({ length: MAX_CARS }, (_, index) => ({
   value: index + 1,

@@ -1,14 +1,14 @@
 import { useState } from 'react';
 
-import { checkWishes } from '../../../rules/wishes.js';
-import Dialog from '../../components/Dialog';
-import ErrorNotice from '../../components/ErrorNotice';
-import TemplateNameField, { isTemplateName } from '../../components/TemplateNameField';
-import ToggleRow from '../../components/ToggleRow';
-import { formatAddress } from '../../constants/format';
-import { t } from '../../constants/i18n';
-import { useSaveTemplate } from '../../services/templates.service';
-import { showToast } from '../../stores/toast.store';
+import { checkWishes } from '../../../../rules/wishes.js';
+import Dialog from '../../../components/Dialog';
+import ErrorNotice from '../../../components/ErrorNotice';
+import TemplateNameField, { isTemplateName } from '../../../components/TemplateNameField';
+import ToggleRow from '../../../components/ToggleRow';
+import { formatAddress } from '../../../constants/format';
+import { t } from '../../../constants/i18n';
+import { useSaveTemplate } from '../../../services/templates.service';
+import { showToast } from '../../../stores/toast.store';
 
 export default function SaveTemplateDialog({ trip, onClose }) {
   const [name, setName] = useState('');

@@ -2,16 +2,16 @@ import { useNavigation } from '@react-navigation/native';
 import { memo } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import AppText from '../../components/AppText';
-import Icon from '../../components/Icon';
-import Notice from '../../components/Notice';
-import Touch from '../../components/Touch';
-import { formatTime } from '../../constants/dates';
-import { describeError } from '../../constants/errorText';
-import { t } from '../../constants/i18n';
-import { messageText } from '../../constants/messageText';
-import { colors, radii, space } from '../../constants/theme';
-import { removeFromOutbox } from '../../stores/outbox.store';
+import AppText from '../../../components/AppText';
+import Icon from '../../../components/Icon';
+import Notice from '../../../components/Notice';
+import Touch from '../../../components/Touch';
+import { formatTime } from '../../../constants/dates';
+import { describeError } from '../../../constants/errorText';
+import { t } from '../../../constants/i18n';
+import { messageText } from '../../../constants/messageText';
+import { colors, radii, space } from '../../../constants/theme';
+import { removeFromOutbox } from '../../../stores/outbox.store';
 
 function Pin({ message: { lat, lon }, tone }) {
   const navigation = useNavigation();

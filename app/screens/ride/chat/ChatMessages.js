@@ -2,10 +2,10 @@ import { FlashList } from '@shopify/flash-list';
 import { useEffect, useRef } from 'react';
 import { StyleSheet } from 'react-native';
 
-import EmptyState from '../../components/EmptyState';
-import { loadMore, NextPage } from '../../components/PagedList';
-import { t } from '../../constants/i18n';
-import { space } from '../../constants/theme';
+import EmptyState from '../../../components/EmptyState';
+import { loadMore, NextPage } from '../../../components/PagedList';
+import { t } from '../../../constants/i18n';
+import { space } from '../../../constants/theme';
 import ChatBubble from './ChatBubble';
 
 const FOLLOWS_NEWEST = { startRenderingFromBottom: true, autoscrollToBottomThreshold: 0.2 };

@@ -1,10 +1,10 @@
 import { useNavigation } from '@react-navigation/native';
 
-import { amountDue } from '../../../rules/payment.js';
-import Notice from '../../components/Notice';
-import { formatMoney } from '../../constants/format';
-import { t } from '../../constants/i18n';
-import { useUnpaidOrders } from '../../services/payments.service';
+import { amountDue } from '../../../../rules/payment.js';
+import Notice from '../../../components/Notice';
+import { formatMoney } from '../../../constants/format';
+import { t } from '../../../constants/i18n';
+import { useUnpaidOrders } from '../../../services/payments.service';
 
 /** Leads to the latest unpaid trip, if there is one. */
 export default function DebtNotice({ style }) {

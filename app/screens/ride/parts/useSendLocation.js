@@ -1,11 +1,11 @@
 import { useMutation } from '@tanstack/react-query';
 
-import { describeError } from '../../constants/errorText';
-import { t } from '../../constants/i18n';
-import { findCurrentFix } from '../../platform/currentFix';
-import { useLocationStore } from '../../stores/location.store';
-import { queueMessage, useOutboxStore } from '../../stores/outbox.store';
-import { showToast } from '../../stores/toast.store';
+import { describeError } from '../../../constants/errorText';
+import { t } from '../../../constants/i18n';
+import { findCurrentFix } from '../../../platform/currentFix';
+import { useLocationStore } from '../../../stores/location.store';
+import { queueMessage, useOutboxStore } from '../../../stores/outbox.store';
+import { showToast } from '../../../stores/toast.store';
 
 const PROMPT_ACK_MS = 1500;
 

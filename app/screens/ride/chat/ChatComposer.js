@@ -1,16 +1,16 @@
 import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { MESSAGE_MAX } from '../../../rules/limits.js';
-import Field, { isTooLong } from '../../components/Field';
-import IconButton from '../../components/IconButton';
-import LeaveGuard from '../../components/LeaveGuard';
-import Notice from '../../components/Notice';
-import Spinner from '../../components/Spinner';
-import { t } from '../../constants/i18n';
-import { sizes, space } from '../../constants/theme';
-import { queueMessage } from '../../stores/outbox.store';
-import useSendLocation from './useSendLocation';
+import { MESSAGE_MAX } from '../../../../rules/limits.js';
+import Field, { isTooLong } from '../../../components/Field';
+import IconButton from '../../../components/IconButton';
+import LeaveGuard from '../../../components/LeaveGuard';
+import Notice from '../../../components/Notice';
+import Spinner from '../../../components/Spinner';
+import { t } from '../../../constants/i18n';
+import { sizes, space } from '../../../constants/theme';
+import { queueMessage } from '../../../stores/outbox.store';
+import useSendLocation from '../parts/useSendLocation';
 
 export default function ChatComposer({ orderId, isClosed }) {
   const [text, setText] = useState('');

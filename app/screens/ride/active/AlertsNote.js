@@ -1,10 +1,10 @@
 import { useEffect } from 'react';
 
-import AppText from '../../components/AppText';
-import { t } from '../../constants/i18n';
-import { onForeground } from '../../platform/foreground';
-import { notifier } from '../../platform/notifier';
-import { useAlertsStore } from '../../stores/alerts.store';
+import AppText from '../../../components/AppText';
+import { t } from '../../../constants/i18n';
+import { onForeground } from '../../../platform/foreground';
+import { notifier } from '../../../platform/notifier';
+import { useAlertsStore } from '../../../stores/alerts.store';
 
 // The rider may have been to the phone's settings.
 async function checkPermission() {
