@@ -1,7 +1,8 @@
 import { LRUCache } from 'lru-cache';
+import { setImmediate as nextTurn } from 'node:timers/promises';
 import { refuse } from '../Refusal.js';
 import { SECOND } from '../time.js';
-import { sessionById } from './queries.js';
+import { sessionsByIds } from './queries.js';
 
 const REMEMBERED_TOKENS = 20_000;
 
@@ -22,7 +23,24 @@ export function readSigned({ jwt }, token) {
   }
 }
 
-export const sessionIsLive = async ({ db }, session) => Boolean(await db.get(sessionById, session));
+const nextLookups = new WeakMap();
+
+async function lookUpSoon(db, ids) {
+  await nextTurn();
+  nextLookups.delete(db);
+  return new Set((await db.all(sessionsByIds, { ids })).map(({ id }) => id));
+}
+
+/** Requests that arrive together share one query. It starts after them all, so it is never stale. */
+export async function sessionIsLive({ db }, { id }) {
+  if (!nextLookups.has(db)) {
+    const ids = [];
+    nextLookups.set(db, { ids, live: lookUpSoon(db, ids) });
+  }
+  const { ids, live } = nextLookups.get(db);
+  ids.push(id);
+  return (await live).has(id);
+}
 
 /** Gives a function from a request's headers to its `{ id, userId, expiresAt }`. */
 export function createAuthenticator(ctx) {

@@ -107,8 +107,8 @@ export const renewSession = statement((db, p) =>
     .set(columns(p, ['usedGeneration', 'expiresAt']))
     .where('id', '=', p.id),
 );
-export const sessionById = statement((db, p) =>
-  db.selectFrom('sessions').select('id').where('id', '=', p.id),
+export const sessionsByIds = statement((db, p, dialect) =>
+  db.selectFrom('sessions').select('id').where(dialect.oneOf('id', p.ids)),
 );
 export const sessionsOfUser = statement((db, p) =>
   db.selectFrom('sessions').selectAll().where('userId', '=', p.userId),

@@ -21,6 +21,14 @@ const types = {
 const ignore = () => {};
 const failed = (error) => Promise.reject(new StorageError(error));
 
+/** Queries that are sent in one turn leave in one write, which saves a system call for each. */
+function queryInBatch(client, query) {
+  const { stream } = client.connection;
+  stream.cork();
+  process.nextTick(() => stream.uncork());
+  return client.query(query);
+}
+
 export async function openPostgres({ databaseUrl }, log) {
   const options = { connectionString: databaseUrl, connectionTimeoutMillis: 5000, keepAlive: true };
   const pool = new pg.Pool({
@@ -46,7 +54,7 @@ export async function openPostgres({ databaseUrl }, log) {
     const client = await pool.connect().catch(failed);
     let failure;
     const send = (query) =>
-      client.query(query).catch((error) => {
+      queryInBatch(client, query).catch((error) => {
         failure ??= new StorageError(error);
       });
     const tx = new Transaction((query, values) => {
