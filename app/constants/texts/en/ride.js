@@ -49,6 +49,7 @@ export default {
     updated: 'Updated',
     unconfirmed: 'No answer. The change is not confirmed.',
     fareChange: 'Fare {{before}} → {{after}}',
+    currentFare: 'current fare',
     sameFare: 'the fare stays',
     intercity: 'intercity',
     fareOnlyUp: 'The driver accepted this price, so it can only go up',

@@ -49,6 +49,7 @@ export default {
     updated: 'Заказ обновлён',
     unconfirmed: 'Нет ответа. Изменение не подтверждено.',
     fareChange: 'Цена {{before}} → {{after}}',
+    currentFare: 'текущая цена',
     sameFare: 'цена прежняя',
     intercity: 'за город',
     fareOnlyUp: 'Водитель согласился на эту цену, её можно только поднять',

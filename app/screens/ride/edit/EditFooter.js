@@ -6,7 +6,7 @@ import { formatMoney } from '../../../constants/format';
 import { t } from '../../../constants/i18n';
 import { useIsOnline } from '../../../stores/connection.store';
 import EditOutcome from '../parts/EditOutcome';
-import FareChange from './FareChange';
+import FareChange, { FareAsItIs } from './FareChange';
 import StaleBanner from '../parts/StaleBanner';
 
 export default function EditFooter({ order, editor, checkDraft }) {
@@ -27,7 +27,11 @@ export default function EditFooter({ order, editor, checkDraft }) {
         <Notice key={describeError(warning)} tone="danger" text={describeError(warning)} />
       ))}
       {isOnline && <ErrorNotice error={preview.error} onRetry={preview.retry} />}
-      {next && hasChanges && <FareChange order={order} next={next} />}
+      {next && hasChanges ? (
+        <FareChange order={order} next={next} />
+      ) : (
+        <FareAsItIs order={order} note={t('edit.currentFare')} />
+      )}
       <Button
         title={title}
         busy={edit.isSending || preview.isLoading}

@@ -11,10 +11,10 @@ import {
   formatMoney,
 } from '../../../constants/format';
 import { t } from '../../../constants/i18n';
-import { space } from '../../../constants/theme';
+import { colors, radii, space } from '../../../constants/theme';
 
 /** Why the fare moves: "+2.1 km, +6 min", "child seat +50 ₽". */
-export function fareReasons(order, next) {
+function fareReasons(order, next) {
   const metres = next.distanceM - order.distanceM;
   const seconds = next.durationS - order.durationS;
   const seat = (next.wishes.childSeat - order.wishes.childSeat) * WISH_SURCHARGES.childSeat;
@@ -26,6 +26,18 @@ export function fareReasons(order, next) {
     seat !== 0 && `${t('fare.changed.childSeat')} ${formatChange(seat)}`,
     offer !== 0 && `${t('fare.changed.offer')} ${formatChange(offer)}`,
   ].filter(Boolean);
+}
+
+/** Holds the preview's place, so that the controls above do not move under a finger. */
+export function FareAsItIs({ order, note }) {
+  return (
+    <Panel accessible style={[styles.panel, styles.quiet]}>
+      <AppText variant="section">{formatMoney(order.fare)}</AppText>
+      <AppText tone="hint" style={styles.reasons}>
+        {note}
+      </AppText>
+    </Panel>
+  );
 }
 
 export default function FareChange({ order, next }) {
@@ -73,6 +85,7 @@ const styles = StyleSheet.create({
     paddingHorizontal: space.m,
     paddingVertical: space.s,
   },
+  quiet: { borderRadius: radii.panel, borderWidth: 1, borderColor: colors.hairline },
   fares: { flexDirection: 'row', alignItems: 'center', gap: 6 },
   old: { textDecorationLine: 'line-through' },
   reasons: { flexShrink: 1 },
