@@ -126,6 +126,19 @@ test('leaving with unsent changes asks first', async ({ app, account }) => {
   expect((await account.reread(order)).version).toBe(order.version);
 });
 
+test('the keyboard reaches the wishes, and Back stays within reach', async ({ app, account }) => {
+  await account.order();
+  await app.open(account);
+  await app.tap('Edit');
+  await expect(app.button('Fare')).toBeInViewport();
+  await app.button('Fare').press('Tab');
+  await expect(app.wish('Child seat')).toBeFocused();
+  await expect(app.field('Comment for the driver')).toBeInViewport({ ratio: 1 });
+
+  await app.tap('Back');
+  await app.seeHeading('Looking for a car');
+});
+
 test.describe('under an open editor', () => {
   test('the trip begins: a raise is dropped and the rest is kept', async ({
     app,

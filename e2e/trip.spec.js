@@ -144,8 +144,7 @@ test.describe('in a Russian browser', () => {
   test('the app speaks Russian', async ({ app, account }) => {
     await app.open(account);
     await app.tap(/Куда едем\?/);
-    await app.type('Конечный адрес', WORK.typed);
-    await app.tap(app.result(WORK));
+    await app.pick(WORK, 'Конечный адрес');
     await app.tap(app.tariff('Комфорт'));
     await app.tap(/^Заказать Комфорт · \d+\s₽$/);
     await app.seeHeading('Ищем машину');

@@ -56,7 +56,7 @@ test('a reload before the reply shows the order', async ({ app, account, network
   await expectOneOrder({ app, account });
 });
 
-test('a reload before the request arrives shows the draft, which orders once even if the first request then does', async ({
+test('a reload before a delayed request arrives shows the draft, and one order results', async ({
   app,
   account,
   network,
@@ -74,6 +74,7 @@ test('a reload before the request arrives shows the draft, which orders once eve
   await app.tap(app.orderButton());
   await app.seeHeading('Looking for a car');
 
-  await request.fetch(delayed);
+  const lateAnswer = await request.fetch(delayed);
+  expect(await lateAnswer.text()).toMatch(/"orders"|key_reused/);
   await expectOneOrder({ app, account });
 });

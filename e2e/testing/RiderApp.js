@@ -78,8 +78,10 @@ export class RiderApp {
   }
 
   /** On Address search. */
-  async pick(place) {
-    await this.type(/ address$/, place.typed);
+  async pick(place, fieldName = / address$/) {
+    await this.type(fieldName, place.typed);
+    // Until then the rows answer an earlier keystroke, and may move under the tap.
+    await expect(this.role('progressbar')).toHaveCount(0);
     await this.tap(this.result(place));
   }
 
