@@ -3,6 +3,7 @@ import { useEffect } from 'react';
 import { onForeground } from '../platform/foreground';
 import { onNetworkChange } from '../platform/network';
 import { rememberMessage } from '../services/chat.service';
+import { http } from '../services/http';
 import { rememberOrder } from '../services/orderCache';
 import { reloadActiveOrders } from '../services/orders.service';
 import { queryClient, refetchSubjects } from '../services/queryCache';
@@ -46,6 +47,7 @@ function startListening() {
   };
   const live = connectLive({
     getToken: () => useSessionStore.getState().tokens?.accessToken,
+    probe: () => http.get('/health'),
     onDown() {
       isSocketUp = false;
       askServer();

@@ -4,6 +4,8 @@ import { openSocket } from '../platform/socket';
 const PING_EVERY_MS = 5000;
 const ANSWER_WITHIN_MS = 5000;
 
+const PROBE_EVERY_MS = 1400;
+
 const FIRST_DELAY_MS = 200;
 // A lift or a tunnel is over soon, so we keep trying briskly for a while, then spare the battery.
 const BRISK = { tries: 100, longestDelayMs: 1400 };
@@ -16,14 +18,15 @@ export function reconnectDelay(failures, random = Math.random()) {
 
 /**
  * Keeps one socket open until `close()`. `onDown` runs after each loss or failed try, and may renew
- * the token that `getToken` gives to the next one.
+ * the token that `getToken` gives to the next one. `probe` resolves if the server answers a plain request.
  */
-export function connectLive({ getToken, onOpen, onFrame, onDown }) {
+export function connectLive({ getToken, probe, onOpen, onFrame, onDown }) {
   let socket = null;
   let isOpen = false;
   let failures = 0;
   // One timer is enough: we are always waiting for an answer, for the next ping or for a new try.
   let timer;
+  let prober;
 
   function after(delayMs, step) {
     clearTimeout(timer);
@@ -42,6 +45,7 @@ export function connectLive({ getToken, onOpen, onFrame, onDown }) {
 
   function close() {
     clearTimeout(timer);
+    clearInterval(prober);
     isOpen = false;
     if (!socket) return;
     socket.onopen = socket.onmessage = socket.onclose = null;
@@ -51,7 +55,7 @@ export function connectLive({ getToken, onOpen, onFrame, onDown }) {
 
   function giveUp() {
     close();
-    after(reconnectDelay(failures++), connect);
+    after(reconnectDelay(failures++), reconnect);
     onDown();
   }
 
@@ -61,6 +65,7 @@ export function connectLive({ getToken, onOpen, onFrame, onDown }) {
     after(ANSWER_WITHIN_MS, giveUp);
     socket.onclose = giveUp;
     socket.onopen = () => {
+      clearInterval(prober);
       isOpen = true;
       ping();
       onOpen();
@@ -73,6 +78,14 @@ export function connectLive({ getToken, onOpen, onFrame, onDown }) {
       }
       onFrame(frame);
     };
+  }
+
+  // A try that began with no signal may hang after the signal is back, so an answer cuts it short.
+  function reconnect() {
+    connect();
+    const tried = socket;
+    const startOver = () => socket === tried && !isOpen && connect();
+    prober = setInterval(() => probe().then(startOver, () => {}), PROBE_EVERY_MS);
   }
 
   connect();

@@ -14,7 +14,12 @@ beforeEach(() => {
   server = { isReachable: true, tokens: { accessToken: 'token' } };
   live = createScriptedLive(server);
   openSocket.mockImplementation(live.openSocket);
-  heard = { onOpen: jest.fn(), onFrame: jest.fn(), onDown: jest.fn() };
+  heard = {
+    probe: async () => (live.isSilent ? new Promise(() => {}) : {}),
+    onOpen: jest.fn(),
+    onFrame: jest.fn(),
+    onDown: jest.fn(),
+  };
   connection = connectLive({ getToken: () => server.tokens.accessToken, ...heard });
   pass(10);
 });
@@ -88,6 +93,15 @@ test('a handshake that hangs is tried again', () => {
   connection.restart();
   pass(5300);
   expect(live.handshakes).toHaveLength(3);
+});
+
+test('a try that hangs is cut short within 2 s of the signal coming back', async () => {
+  live.isSilent = true;
+  connection.restart();
+  pass(5300);
+  live.isSilent = false;
+  await jest.advanceTimersByTimeAsync(1500);
+  expect(connection.send('ping')).toBe(true);
 });
 
 test('nothing is heard or tried after close', () => {

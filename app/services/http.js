@@ -54,8 +54,10 @@ async function explainFailure(failure) {
 
   // A page from a proxy or a Wi-Fi portal is not an answer from our API.
   if (!response?.data?.error?.code) {
-    noteSilence();
-    throw new ApiError({ code: failure.code === 'ECONNABORTED' ? 'timeout' : 'offline' });
+    noteSilence(request.sentAt);
+    // By the clock, since Android reports a timeout as any other network error.
+    const isLate = Date.now() - request.sentAt >= REQUEST_TIMEOUT_MS;
+    throw new ApiError({ code: isLate ? 'timeout' : 'offline' });
   }
 
   noteAnswer(serverTimeOf(response));
@@ -67,6 +69,7 @@ async function explainFailure(failure) {
 }
 
 http.interceptors.request.use((request) => {
+  request.sentAt = Date.now();
   request.sentWith = needsSession(request) ? currentTokens()?.accessToken : undefined;
   if (request.sentWith) request.headers.Authorization = `Bearer ${request.sentWith}`;
   return request;
@@ -74,7 +77,7 @@ http.interceptors.request.use((request) => {
 
 http.interceptors.response.use((response) => {
   if (String(response.headers['content-type']).includes('text/html')) {
-    return explainFailure({ response });
+    return explainFailure({ response, config: response.config });
   }
   noteAnswer(serverTimeOf(response));
   return response.data;

@@ -17,7 +17,9 @@ export function noteAnswer(serverTime) {
   if (!useConnectionStore.getState().isOnline) useConnectionStore.setState({ isOnline: true });
 }
 
-export function noteSilence() {
+/** A request that was lost in an outage may time out long after others have been answered. */
+export function noteSilence(sentAt) {
+  if (lastAnswerAt > sentAt) return;
   if (useConnectionStore.getState().isOnline) useConnectionStore.setState({ isOnline: false });
 }
 

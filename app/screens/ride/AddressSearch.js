@@ -122,8 +122,13 @@ export default function AddressSearch({ navigation }) {
       <ErrorNotice error={search.error} onRetry={search.refetch} style={styles.notice} />
       {refusal && <Notice tone="danger" text={describeError(refusal)} style={styles.notice} />}
       <PlaceList>
-        {results.map((place, index) => (
-          <FoundPlace key={index} place={place} onPress={() => pick(place)} />
+        {/* Keyed by place, so that a press begun on a row that is then replaced picks nothing. */}
+        {results.map((place) => (
+          <FoundPlace
+            key={[place.label, place.lat, place.lon].join()}
+            place={place}
+            onPress={() => pick(place)}
+          />
         ))}
         {isTyping && search.data?.length === 0 && (
           <EmptyState

@@ -63,7 +63,7 @@ export default function Profile({ navigation }) {
           <Row
             icon="call-outline"
             title={t('common.callDispatcher')}
-            detail={town.dispatcherPhone}
+            detail={formatPhone(town.dispatcherPhone)}
             onPress={() => dial(town.dispatcherPhone)}
           />
         ) : null}

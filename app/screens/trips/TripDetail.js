@@ -1,47 +1,19 @@
-import { StyleSheet, View } from 'react-native';
-
 import { canRate, isListedActive } from '../../../rules/status.js';
-import AppText from '../../components/AppText';
 import Button from '../../components/Button';
-import CarPicture from '../../components/CarPicture';
 import CarrierLine from '../../components/CarrierLine';
 import FareBreakdown from '../../components/FareBreakdown';
 import Loaded from '../../components/Loaded';
 import Panel from '../../components/Panel';
-import RouteSummary from '../../components/RouteSummary';
-import Row from '../../components/Row';
 import Screen from '../../components/Screen';
-import { describeCar } from '../../constants/carText';
-import { formatDateTime } from '../../constants/dates';
 import { t } from '../../constants/i18n';
-import { tariffName } from '../../constants/tariffs';
-import { space } from '../../constants/theme';
 import { useTrip } from '../../services/history.service';
 import { useTown } from '../../services/town.service';
 import { serverNow } from '../../stores/connection.store';
 import { prefillDraft } from '../../stores/draft.store';
 import DebtOptions from './DebtOptions';
 import GivenRating from './GivenRating';
-import OrderBadge from './OrderBadge';
+import Journey from './Journey';
 import Receipt, { hasBill } from './Receipt';
-
-function Journey({ order }) {
-  const { driver, tariff } = order;
-  return (
-    <Panel>
-      <View style={styles.heading}>
-        <AppText tone="secondary">{formatDateTime(order.createdAt)}</AppText>
-        <OrderBadge order={order} />
-      </View>
-      <RouteSummary trip={order} />
-      <Row
-        title={[tariffName(tariff), driver?.name].filter(Boolean).join(' · ')}
-        detail={driver && describeCar(driver)}
-        trailing={<CarPicture tariff={tariff} width={76} />}
-      />
-    </Panel>
-  );
-}
 
 export default function TripDetail({ navigation, route: { params } }) {
   const { orderId } = params;
@@ -92,13 +64,3 @@ export default function TripDetail({ navigation, route: { params } }) {
     </Screen>
   );
 }
-
-const styles = StyleSheet.create({
-  heading: {
-    flexDirection: 'row',
-    flexWrap: 'wrap',
-    alignItems: 'center',
-    justifyContent: 'space-between',
-    gap: space.s,
-  },
-});

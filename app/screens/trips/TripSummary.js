@@ -4,14 +4,13 @@ import LeaveGuard from '../../components/LeaveGuard';
 import Loaded from '../../components/Loaded';
 import Notice from '../../components/Notice';
 import OfflineBanner from '../../components/OfflineBanner';
-import Panel from '../../components/Panel';
-import RouteSummary from '../../components/RouteSummary';
 import Screen from '../../components/Screen';
 import { t } from '../../constants/i18n';
 import { useTrip } from '../../services/history.service';
 import { useIsOnline } from '../../stores/connection.store';
 import DebtOptions from './DebtOptions';
 import GivenRating from './GivenRating';
+import Journey from './Journey';
 import RatingForm from './RatingForm';
 import Receipt, { hasBill } from './Receipt';
 import useRatingForm from './useRatingForm';
@@ -48,9 +47,7 @@ function Summary({ orderId, navigation }) {
             {hasBill(order) ? <Receipt order={order} /> : <Notice text={t('summary.noFee')} />}
             <DebtOptions order={order} />
             {form.isOpen ? <RatingForm form={form} /> : <GivenRating rating={order.rating} />}
-            <Panel flush>
-              <RouteSummary trip={order} />
-            </Panel>
+            <Journey order={order} />
           </>
         )}
       </Loaded>

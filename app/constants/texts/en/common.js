@@ -36,7 +36,7 @@ export default {
     from: 'from {{price}}',
     overEconomy: '{{extra}} against Economy',
     economy: { name: 'Economy', gives: 'A low-cost everyday ride' },
-    comfort: { name: 'Comfort', gives: 'A roomier, more comfortable car, {{extra}} on Economy' },
+    comfort: { name: 'Comfort', gives: 'A roomier, more comfortable car, {{extra}} vs Economy' },
     lady: { name: 'For women', gives: 'For female riders, with a female driver' },
     auction: { name: 'Auction', gives: 'You set the price: lower saves, higher comes sooner' },
   },
