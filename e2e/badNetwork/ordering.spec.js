@@ -30,9 +30,7 @@ test('a lost request is unconfirmed until Retry', async ({ app, account, network
 });
 
 test('after a lost reply the app finds its order by itself', async ({ app, account, network }) => {
-  network.dropRequests('GET');
-  network.dropReplies('POST /v1/orders');
-  await app.tap(app.orderButton());
+  await network.cutDuring('POST /v1/orders', 'reply', () => app.tap(app.orderButton()));
   await app.see(UNCONFIRMED);
 
   network.restore();

@@ -1,6 +1,6 @@
 import { expect } from '@playwright/test';
 
-const isApi = ({ pathname }) => pathname.startsWith('/v1/');
+const isApi = ({ pathname }) => pathname.startsWith('/v1/') || pathname === '/health';
 
 /**
  * Stands between one page and the API. The app's own files always load, as they do on a phone.
@@ -28,14 +28,11 @@ export async function controlNetwork(page) {
     });
   });
 
-  /** Gives a function that ends this fault alone. */
   function addFault(request, apply) {
     const [wantedMethod, pattern = ''] = request.split(' ');
     const matches = (method, { pathname, search }) =>
       ['*', method].includes(wantedMethod) && decodeURI(pathname + search).match(pattern);
-    const fault = { matches, apply };
-    faults.push(fault);
-    return () => (faults = faults.filter((other) => other !== fault));
+    faults.push({ matches, apply });
   }
 
   /** `caught` gives the first such request, and `release()` lets those that are held go on. */
@@ -65,7 +62,27 @@ export async function controlNetwork(page) {
 
   const dropRequests = (request) => addFault(request, (route) => route.abort());
 
+  function cut() {
+    dropRequests('*');
+    return cutSocket();
+  }
+
+  /** Cuts the network while the request that `act` causes is under way. `lost` is request or reply. */
+  async function cutDuring(request, lost, act) {
+    const caught = new Promise((resolve) => addFault(request, resolve));
+    await act();
+    const route = await caught;
+    // Once the app's own check has failed, no answer that could tell it the outcome is on its way.
+    const isCheck = (failed) => failed.url().includes('active=true');
+    await Promise.all([page.waitForEvent('requestfailed', isCheck), cut()]);
+    if (lost === 'reply') await route.fetch();
+    await route.abort();
+  }
+
   return {
+    cut,
+    cutDuring,
+    letThrough: (request) => addFault(request, (route) => route.continue()),
     dropRequests,
     cutSocket,
     untilSocketOpens: () =>
@@ -82,10 +99,6 @@ export async function controlNetwork(page) {
     deafenSocket() {
       socketState = 'deaf';
       sockets.forEach((socket) => (socket.isDeaf = true));
-    },
-    cut() {
-      dropRequests('*');
-      return cutSocket();
     },
     /** Ends every fault but those of held requests and deaf sockets. The browser is not told. */
     restore() {
