@@ -3,7 +3,7 @@ import { AxiosError } from 'axios';
 import { makeOrder } from './cannedData';
 import { cannedRoutes, refusal } from './cannedRoutes';
 
-const IS_PUBLIC = /^\/v1\/(auth\/|town)/;
+const IS_PUBLIC = /^\/(health|v1\/auth\/|v1\/town)/;
 const ID_IN_PATH = /(?<=^\/v1\/orders\/)[^/]+/;
 
 const overTheWire = (value) => JSON.parse(JSON.stringify(value));

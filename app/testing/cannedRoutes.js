@@ -40,6 +40,7 @@ export function edited(order, { version, ...change }) {
 
 /** The rider's API over the plain data in `api`. Each route gets `{id, body, params, key}`. */
 export const cannedRoutes = (api) => ({
+  'GET /health': () => ({ status: 'ok' }),
   'POST /v1/auth/code': () => ({ resendInS: 30 }),
   'POST /v1/auth/verify'({ body }) {
     if (body.code !== canned.SMS_CODE) throw refusal('wrong_code');

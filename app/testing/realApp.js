@@ -137,6 +137,8 @@ beforeEach(async () => {
   http.defaults.adapter = api.adapter;
   openSocket.mockImplementation(live.openSocket);
   phone.reset();
+  // The reconnection's jitter would make each run a different one.
+  jest.spyOn(Math, 'random').mockReturnValue(0.5);
   await AsyncStorage.clear();
   complaints = [jest.spyOn(console, 'error'), jest.spyOn(console, 'warn')];
 });
