@@ -2,8 +2,8 @@
 export const PROGRESS = ['searching', 'assigned', 'arriving', 'arrived', 'in_trip', 'completed'];
 export const STATUSES = [...PROGRESS, 'cancelled', 'no_cars'];
 
-export const NO_CARS_LISTED_MS = 30 * 60 * 1000;
-export const RATING_WINDOW_MS = 24 * 60 * 60 * 1000;
+const NO_CARS_LISTED_MS = 30 * 60 * 1000;
+const RATING_WINDOW_MS = 24 * 60 * 60 * 1000;
 
 const millisecondsOf = (time) => new Date(time).getTime();
 
