@@ -65,7 +65,6 @@ export function connectLive({ getToken, probe, onOpen, onFrame, onDown }) {
     after(ANSWER_WITHIN_MS, giveUp);
     socket.onclose = giveUp;
     socket.onopen = () => {
-      clearInterval(prober);
       isOpen = true;
       ping();
       onOpen();
@@ -73,6 +72,7 @@ export function connectLive({ getToken, probe, onOpen, onFrame, onDown }) {
     socket.onmessage = ({ data }) => {
       const frame = JSON.parse(data);
       if (frame.type === 'pong') {
+        clearInterval(prober);
         failures = 0;
         after(PING_EVERY_MS, ping);
       }
@@ -84,7 +84,7 @@ export function connectLive({ getToken, probe, onOpen, onFrame, onDown }) {
   function reconnect() {
     connect();
     const tried = socket;
-    const startOver = () => socket === tried && !isOpen && connect();
+    const startOver = () => socket === tried && failures > 0 && connect();
     prober = setInterval(() => probe().then(startOver, () => {}), PROBE_EVERY_MS);
   }
 
