@@ -1,8 +1,10 @@
 import { QueryClientProvider } from '@tanstack/react-query';
 import { StatusBar } from 'expo-status-bar';
+import { Platform } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { initialWindowMetrics, SafeAreaProvider } from 'react-native-safe-area-context';
 
+import { language } from './constants/i18n';
 import LiveProvider from './context/LiveProvider';
 import { startCrashReports } from './platform/crashReports';
 import CrashGuard from './screens/navigation/CrashGuard';
@@ -11,6 +13,9 @@ import RootStack from './screens/navigation/RootStack';
 import { queryClient } from './services/queryCache';
 
 startCrashReports();
+
+// A screen reader picks its voice by the page's language.
+if (Platform.OS === 'web') document.documentElement.lang = language;
 
 /** Tests pass their own `pushChannel`. */
 export default function App({ pushChannel }) {
