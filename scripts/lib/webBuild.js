@@ -6,6 +6,9 @@ import { precompress } from './precompress.js';
 import { runNode, StepError } from './run.js';
 import { hashWebInputs } from './webInputs.js';
 
+export const EXPO = join(APP, 'node_modules', 'expo', 'bin', 'cli');
+export const EXPO_ENV = { EXPO_OFFLINE: '1', EXPO_NO_TELEMETRY: '1', NODE_ENV: 'production' };
+
 const STAMP = '.inputs-hash';
 const MAP_WORKER = 'maplibre-gl-worker.mjs';
 
@@ -19,10 +22,8 @@ async function exportWebApp(folder) {
   await installAppPackages();
   console.log('Building the web app. The first build takes a minute or two…');
   copyMapWorker();
-  const expo = join(APP, 'node_modules', 'expo', 'bin', 'cli');
-  const env = { EXPO_OFFLINE: '1', EXPO_NO_TELEMETRY: '1', NODE_ENV: 'production' };
-  const args = [expo, 'export', '--platform', 'web', '--output-dir', folder];
-  await runNode('Building the web app', args, { cwd: APP, env });
+  const args = [EXPO, 'export', '--platform', 'web', '--output-dir', folder];
+  await runNode('Building the web app', args, { cwd: APP, env: EXPO_ENV });
   await precompress(folder);
 }
 
