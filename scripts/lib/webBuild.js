@@ -4,6 +4,7 @@ import { installAppPackages } from './packages.js';
 import { APP, ROOT, WEB_BUILD } from './paths.js';
 import { precompress } from './precompress.js';
 import { runNode, StepError } from './run.js';
+import { preloadFonts } from './webFonts.js';
 import { hashWebInputs } from './webInputs.js';
 
 export const EXPO = join(APP, 'node_modules', 'expo', 'bin', 'cli');
@@ -24,6 +25,7 @@ async function exportWebApp(folder) {
   copyMapWorker();
   const args = [EXPO, 'export', '--platform', 'web', '--output-dir', folder];
   await runNode('Building the web app', args, { cwd: APP, env: EXPO_ENV });
+  await preloadFonts(folder);
   await precompress(folder);
 }
 
