@@ -9,6 +9,8 @@ export default function Touch({ role = 'button', label, disabled, style, ...prop
       role={role}
       aria-label={label}
       disabled={disabled}
+      // The web's Pressable would wait 50 ms before it shows the press.
+      delayPressIn={0}
       style={({ pressed }) => [styles.target, style, pressed && styles.pressed]}
       {...props}
     />
