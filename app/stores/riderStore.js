@@ -4,11 +4,12 @@ import { createJSONStorage, persist } from 'zustand/middleware';
 
 const STORAGE_VERSION = 1;
 
-const stores = [];
-
-/** A store of the signed-in rider's own data: it survives a restart, and sign-out empties it. */
+/**
+ * A store of the signed-in rider's own data. List it in services/localData.js, which loads it at
+ * launch and empties it at sign-out.
+ */
 export function createRiderStore(name, initialState, options) {
-  const store = create(
+  return create(
     persist(() => initialState, {
       name: `city-taxi.${name}`,
       version: STORAGE_VERSION,
@@ -17,11 +18,4 @@ export function createRiderStore(name, initialState, options) {
       ...options,
     }),
   );
-  stores.push(store);
-  return store;
 }
-
-export const loadRiderStores = () => Promise.all(stores.map((store) => store.persist.rehydrate()));
-
-export const clearRiderStores = () =>
-  Promise.all(stores.map((store) => store.setState(store.getInitialState(), true)));
