@@ -47,7 +47,7 @@ async function sendOrder(fields) {
   const placed = orders.map(rememberOrder);
   // A repeated request is answered with the orders as they were at first.
   if (earlier) refetchSubjects('activeOrders');
-  refetchSubjects('recent', 'history', 'rider', 'bonuses');
+  refetchSubjects('recent', 'rider', 'bonuses');
   return placed;
 }
 
