@@ -9,6 +9,8 @@ import {
   button,
   expectText,
   happen,
+  kill,
+  launch,
   launchSignedIn,
   loseSignal,
   pickPlace,
@@ -221,4 +223,21 @@ test('a past trip can be repeated, and an unpaid one offers its ways to pay', as
   await tap('Repeat');
   expectText(HOME.label);
   expect(button('Order Comfort · 250 ₽')).toBeEnabled();
+});
+
+test('a launch fetches History again only if a trip has ended since', async () => {
+  const pagesFetched = () =>
+    api.sent('GET /v1/orders').filter(({ params }) => 'cursor' in params).length;
+  const { id } = api.addOrder(WITH_CAR);
+  await launchSignedIn();
+  await wait(3000);
+  await restart();
+  await wait(3000);
+  expect(pagesFetched()).toBe(1);
+
+  await kill();
+  api.changeOrder(id, completed(250));
+  await launch();
+  await wait(3000);
+  expect(pagesFetched()).toBe(2);
 });
