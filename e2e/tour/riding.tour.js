@@ -74,6 +74,8 @@ test('no cars, and a lost reply', async ({
   await tour.tap('active.changeTariff');
   await shot('46-other-tariff');
   await tour.tap('common.close');
+  await tour.tap('active.edit');
+  await tour.see('edit.title');
   await tour.tap('route.destinationLabel');
   await tour.pick(places.FAR);
   network.dropRequests('PATCH');
