@@ -8,6 +8,7 @@ import Sheet, { HANDLE_HEIGHT } from './Sheet';
 
 const TOP_BAR_HEIGHT = sizes.target + 2 * space.s;
 const LEAST_MAP_HEIGHT = 150;
+const LEAST_SHEET_HEIGHT = 200;
 // With more than this out of sight, as with large text, the sheet stays up and scrolls.
 const MOST_HIDDEN_HEIGHT = 100;
 
@@ -33,10 +34,13 @@ export default function MapSheet({ ref, renderMap, top, footer, isTab, more, chi
   const [moreHeight, measureMore] = useHeight();
 
   const room = areaHeight - insets.top;
+  // Notices taller than the least map, as with large text, are never covered.
+  const notices =
+    topHeight > LEAST_MAP_HEIGHT ? Math.min(topHeight + space.s, room - LEAST_SHEET_HEIGHT) : 0;
   const contentHeight = restHeight + (more ? moreHeight : 0);
 
-  const raised = Math.min(contentHeight + HANDLE_HEIGHT, room - TOP_BAR_HEIGHT);
-  const lowered = Math.min(restHeight + HANDLE_HEIGHT, room - LEAST_MAP_HEIGHT);
+  const raised = Math.min(contentHeight + HANDLE_HEIGHT, room - Math.max(TOP_BAR_HEIGHT, notices));
+  const lowered = Math.min(restHeight + HANDLE_HEIGHT, room - Math.max(LEAST_MAP_HEIGHT, notices));
   const resting = restHeight - lowered > MOST_HIDDEN_HEIGHT ? raised : lowered;
   const padding = { top: insets.top + Math.max(TOP_BAR_HEIGHT, topHeight), bottom: resting };
 

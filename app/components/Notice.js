@@ -4,6 +4,8 @@ import { colors, radii, space } from '../constants/theme';
 import AppText from './AppText';
 import Touch from './Touch';
 
+const BRIEF_LENGTH = 24;
+
 const STRIPES = { info: colors.accent, success: colors.success, danger: colors.danger };
 
 /** `tone` is info, success or danger. `actions` are `{title, onPress}`; falsy ones are left out. */
@@ -11,7 +13,7 @@ export default function Notice({ text, note, tone = 'info', actions = [], style 
   const offered = actions.filter(Boolean);
   return (
     <View style={[styles.notice, { borderLeftColor: STRIPES[tone] }, style]}>
-      <View style={styles.text}>
+      <View style={[styles.text, text.length > BRIEF_LENGTH && styles.longText]}>
         <AppText role="alert" aria-live="polite">
           {text}
         </AppText>
@@ -50,6 +52,7 @@ const styles = StyleSheet.create({
   },
   // One short action sits beside the text; longer ones wrap beneath it.
   text: { flexGrow: 1, flexShrink: 1, flexBasis: 120, paddingVertical: space.s },
+  longText: { flexBasis: 170 },
   actions: { flexDirection: 'row', flexWrap: 'wrap', flexShrink: 1, columnGap: space.gutter },
   action: { flexShrink: 1, justifyContent: 'center' },
 });

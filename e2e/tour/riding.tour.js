@@ -75,7 +75,7 @@ test('no cars, and a lost reply', async ({
   await shot('46-other-tariff');
   await tour.tap('common.close');
   await tour.tap('active.edit');
-  await tour.see('edit.title');
+  await shot('46-search-again');
   await tour.tap('route.destinationLabel');
   await tour.pick(places.FAR);
   network.dropRequests('PATCH');

@@ -13,13 +13,12 @@ function TariffOption({ order, tariff, onChoose }) {
   const { data, error, refetch } = usePreview(order, { tariff });
   return (
     <Row
-      icon="car-outline"
       title={tariffName(tariff)}
       detail={error && `${describeError(error)} ${t('common.retry')}`}
       disabled={!data && !error}
       trailing={
         data ? (
-          <AppText variant="button" tone="accent">
+          <AppText variant="button" tone="accent" maxScale={1.2}>
             {order.fare} → {formatMoney(data.order.fare)}
           </AppText>
         ) : (
