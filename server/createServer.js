@@ -74,8 +74,14 @@ export async function createServer(settings, options = {}) {
     await ctx.live.stop();
     await ctx.db.close();
   });
+  let isClosing = false;
+  app.addHook('preClose', async () => {
+    isClosing = true;
+  });
   app.addHook('onSend', (request, reply, payload, done) => {
     reply.header('x-server-time', ctx.now());
+    // Only connections that are idle when closing starts are ended for us.
+    if (isClosing) reply.header('connection', 'close');
     done();
   });
   app.addHook('onResponse', logResponse);
