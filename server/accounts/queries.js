@@ -131,4 +131,12 @@ export const refreshTokenByHash = statement((db, p) =>
     .where('hash', '=', p.hash)
     .where('expiresAt', '>', p.now),
 );
+export const spendOtherRefreshTokens = statement((db, p) =>
+  db
+    .updateTable('refreshTokens')
+    .set({ generation: 0 })
+    .where('sessionId', '=', p.sessionId)
+    .where('generation', '=', p.generation)
+    .where('hash', '!=', p.hash),
+);
 export const deleteRefreshTokens = deleteBy('refreshTokens', 'sessionId');

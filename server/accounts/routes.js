@@ -1,7 +1,7 @@
-import { normalizeIP } from '@fastify/rate-limit';
 import { z } from 'zod';
 import { CODE_LENGTH, CODE_RESEND_S, NAME_MAX } from '../../rules/limits.js';
 import { normalizeReferralCode } from '../../rules/text.js';
+import { clientAddress } from '../http/clientAddress.js';
 import * as field from '../http/fields.js';
 import { operation } from '../http/openApi.js';
 import { deleteAccount } from './deletion.js';
@@ -45,8 +45,8 @@ export function signInRoutes(app, ctx) {
       { body: z.object({ phone: field.phone }) },
       z.object({ resendInS: z.int() }),
     ),
-    async ({ body, ip }) => {
-      await requestCode(ctx, body.phone, normalizeIP(ip));
+    async (request) => {
+      await requestCode(ctx, request.body.phone, clientAddress(request));
       return { resendInS: CODE_RESEND_S };
     },
   );

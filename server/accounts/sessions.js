@@ -48,11 +48,13 @@ const withSessionOf = (ctx, refreshToken, work) =>
 
 /**
  * A token stays good until a successor has been used, so a lost reply signs nobody out. After that
- * only a copy can present it, and the session ends.
+ * only a copy can present it, or another of its successors, and the session ends.
  */
 export async function refreshSession(ctx, refreshToken) {
-  const tokens = await withSessionOf(ctx, refreshToken, (tx, session, { generation }) => {
+  const tokens = await withSessionOf(ctx, refreshToken, (tx, session, token) => {
+    const { generation } = token;
     if (generation < session.usedGeneration) return endSession(ctx, tx, session);
+    tx.run(queries.spendOtherRefreshTokens, token);
     const renewed = {
       ...session,
       usedGeneration: generation,

@@ -8,16 +8,21 @@ const CODE_LIFETIME_MS = 5 * MINUTE;
 const RESEND_MS = CODE_RESEND_S * SECOND;
 const MAX_WRONG_TRIES = 5;
 const UNUSED_CODES_PER_HOUR = 5;
+// So that one address cannot use up the day's codes, and lock everyone else out.
+const DAILY_SHARE_OF_ADDRESS = 0.5;
 
 const hashPhone = ({ secrets }, phone) => secrets.keyedHash(`phone ${phone}`);
 const hashCode = ({ secrets }, phone, code, key = '') =>
   secrets.keyedHash(`code ${phone} ${code} ${key}`);
 
 async function countAgainstLimits({ secrets, settings }, tx, { phoneHash, address, now }) {
+  const { signInLimitPerHour: hourly, signInLimitPerDay: daily } = settings;
+  const addressHash = secrets.keyedHash(`address ${address}`);
   const limits = [
     [phoneHash, UNUSED_CODES_PER_HOUR, HOUR],
-    [secrets.keyedHash(`address ${address}`), settings.signInLimitPerHour, HOUR],
-    ['all', settings.signInLimitPerDay, DAY],
+    [addressHash, hourly, HOUR],
+    [`day ${addressHash}`, Math.max(hourly, daily * DAILY_SHARE_OF_ADDRESS), DAY],
+    ['all', daily, DAY],
   ];
   for (const [key, max, windowMs] of limits) {
     const { count, expiresAt } = await tx.get(queries.countOne, {

@@ -1,4 +1,4 @@
-import rateLimit, { normalizeIP } from '@fastify/rate-limit';
+import rateLimit from '@fastify/rate-limit';
 import { validatorCompiler } from 'fastify-type-provider-zod';
 import { createAuthenticator } from '../accounts/authenticate.js';
 import { profileRoutes, signInRoutes } from '../accounts/routes.js';
@@ -13,6 +13,7 @@ import { placeRoutes, tileRoutes, townRoutes } from '../places/routes.js';
 import { refuseUntil } from '../Refusal.js';
 import { templateRoutes } from '../templates/routes.js';
 import { MINUTE } from '../time.js';
+import { clientAddress } from './clientAddress.js';
 import { describeApi, markAsRiderRoute } from './openApi.js';
 
 // A mobile carrier puts many riders behind one address.
@@ -75,7 +76,7 @@ export async function api(app, { ctx }) {
     app.register(async (scope) => routes(scope, ctx));
   }
   app.register(async (anyone) => {
-    limitRequests(anyone, rateLimitPerMin * RIDERS_PER_ADDRESS, ({ ip }) => normalizeIP(ip));
+    limitRequests(anyone, rateLimitPerMin * RIDERS_PER_ADDRESS, clientAddress);
     townRoutes(anyone, ctx);
     signInRoutes(anyone, ctx);
   });
