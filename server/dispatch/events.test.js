@@ -80,6 +80,19 @@ test('a position reaches the socket and the order, but makes no version', async 
   assert.equal((await rider.get(`/v1/orders/${order.id}/ahead`)).path, route([at(2), at(0)]).path);
 });
 
+test('a late driver or a car with no fix does not hold back the other positions', async () => {
+  const [late, lost] = [await rider.order({}, 'arriving'), await rider.order({}, 'arriving')];
+  const positions = [
+    { orderId: lost.id, lat: null, lon: null },
+    { orderId: late.id, ...at(3), etaMin: -1 },
+  ];
+  const answer = await server.send('dispatch', 'driver.position', { positions });
+  assert.equal(refused(answer, 'invalid').field, 'data.positions.0');
+  const { driver, etaMin } = await rider.reload(late);
+  assert.deepEqual([driver.lon, etaMin], [at(3).lon, 0]);
+  assert.deepEqual(await rider.reload(lost), lost);
+});
+
 test('a dispatch that hangs delays no SMS and no timeout, and hears everything after a restart', async () => {
   const down = await startServer({ MAX_ACTIVE_ORDERS: 100 });
   const { outside, clock } = down;

@@ -3,6 +3,7 @@ import { MESSAGE_MAX } from '../../rules/limits.js';
 import * as field from '../http/fields.js';
 import { operation } from '../http/openApi.js';
 import { order } from '../orders/schemas.js';
+import { refuse } from '../Refusal.js';
 import { requireSignature } from '../webhooks/receive.js';
 import { applyOrderEvent } from './orderEvents.js';
 import { recordPositions } from './positions.js';
@@ -14,10 +15,14 @@ const orderId = field.identifier;
 const version = z.int();
 const cancelFee = z.int().min(0).max(100_000);
 const has = field.optional(z.boolean(), false);
-const eta = {
-  etaMin: z.number().min(0).max(1e5).nullish(),
-  etaS: z.number().min(0).max(1e7).nullish(),
-};
+// A driver who is late may have a negative one.
+const timeLeft = (max) =>
+  z
+    .number()
+    .max(max)
+    .overwrite((value) => Math.max(0, value))
+    .nullish();
+const eta = { etaMin: timeLeft(1e5), etaS: timeLeft(1e7) };
 const located = {
   ...field.point.shape,
   heading: z
@@ -25,6 +30,7 @@ const located = {
     .nullish()
     .transform((degrees) => ((Math.round(degrees ?? 0) % 360) + 360) % 360),
 };
+const position = z.object({ orderId, ...located, ...eta });
 const label = field.text(100);
 
 const event = (type, data) => z.object({ type: z.literal(type), data: z.object(data) });
@@ -44,7 +50,7 @@ const body = z.discriminatedUnion('type', [
     cancelFee: cancelFee.nullish(),
   }),
   event('driver.position', {
-    positions: z.array(z.object({ orderId, ...located, ...eta })).max(MAX_POSITIONS),
+    positions: z.array(position.catch(null)).max(MAX_POSITIONS),
   }),
   event('stop.passed', { orderId, stopsPassed: z.int().min(0), version: version.nullish() }),
   event('driver.withdrew', { orderId, version: version.nullish() }),
@@ -64,7 +70,14 @@ export function dispatchRoutes(app, ctx) {
     async ({ eventKey, body: received }) => {
       if (received.type !== 'driver.position')
         return { order: await applyOrderEvent(ctx, eventKey, received) };
-      await recordPositions(ctx, eventKey, received.data.positions);
+      // One car with no fix must not freeze all the others, so they are taken before it is refused.
+      const { positions } = received.data;
+      await recordPositions(ctx, eventKey, positions.filter(Boolean));
+      if (positions.includes(null))
+        refuse('invalid', {
+          field: `data.positions.${positions.indexOf(null)}`,
+          message: 'A position is malformed. The others were taken.',
+        });
       return {};
     },
   );
