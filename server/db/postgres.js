@@ -7,6 +7,8 @@ import { createCompiler } from './statement.js';
 import { Reader, StorageError, Transaction } from './Transaction.js';
 
 const POOL_SIZE = 16;
+// A database whose host has vanished never answers, nor closes its connections.
+const ANSWER_WITHIN_MS = 10_000;
 const DEADLOCK = '40P01';
 
 // Every query has an index, and a plan prepared while a table was tiny must not go on scanning it.
@@ -31,18 +33,24 @@ function queryInBatch(client, query) {
 
 export async function openPostgres({ databaseUrl }, log) {
   const options = { connectionString: databaseUrl, connectionTimeoutMillis: 5000, keepAlive: true };
+  // A lost connection also fails its queries, which is where it is handled.
+  const onConnect = (client) => client.on('error', ignore);
+  // Migrations may take long, so they have a connection of their own with no time limit.
+  const migrating = new pg.Pool({ ...options, types, max: 1, onConnect }).on('error', ignore);
+  const kysely = new Kysely({ dialect: new PostgresDialect({ pool: migrating }) });
+  await migrate(kysely, postgresDialect).finally(() => migrating.end());
+
   const pool = new pg.Pool({
     ...options,
     types,
+    query_timeout: ANSWER_WITHIN_MS,
     max: POOL_SIZE,
     pipeline: true,
     idleTimeoutMillis: 60_000,
-    // A lost connection also fails its queries, which is where it is handled.
-    onConnect: (client) => client.on('error', ignore).query(SESSION),
+    onConnect: (client) => onConnect(client).query(SESSION),
   });
   pool.on('error', (err) => log.warn({ err }, 'a database connection was lost'));
 
-  const kysely = new Kysely({ dialect: new PostgresDialect({ pool }) });
   const compile = createCompiler(kysely, postgresDialect);
   const bound = (query, values) => {
     const { name, text, bind } = compile(query);
@@ -84,12 +92,6 @@ export async function openPostgres({ databaseUrl }, log) {
       error.code === DEADLOCK ? attempt(work, durable) : Promise.reject(error),
     );
 
-  try {
-    await migrate(kysely, postgresDialect);
-  } catch (error) {
-    await pool.end();
-    throw error;
-  }
   const read = (query, values) => pool.query(bound(query, values)).then(({ rows }) => rows, failed);
   return Object.assign(new Reader(read), {
     transaction,

@@ -40,5 +40,14 @@ export async function startCluster() {
   await run('initdb', '-U', 'postgres', '-A', 'trust', '-E', 'UTF8', '--no-locale', '--no-sync');
   await start();
   atEnd(stop);
-  return { url: `postgres://postgres@127.0.0.1:${port}/postgres`, start, stop };
+  const urlOf = (name) => `postgres://postgres@127.0.0.1:${port}/${name}`;
+  async function newDatabase(name) {
+    await promisify(execFile)(join(bin, 'psql'), [
+      urlOf('postgres'),
+      '-c',
+      `create database ${name}`,
+    ]);
+    return urlOf(name);
+  }
+  return { url: urlOf('postgres'), newDatabase, start, stop };
 }
