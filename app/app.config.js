@@ -61,6 +61,7 @@ module.exports = {
     ...firebaseFile('android'),
   },
   web: { favicon: './assets/favicon.png', output: 'single' },
+  experiments: { reactCompiler: true },
   extra: { hasMapsKey: Boolean(MAPS_KEY), hasFirebase },
   plugins: [
     // The first plugin in the list has the last word.

@@ -6,12 +6,7 @@ const MODIFIER =
 const SYMBOL = `[^]${MODIFIER}{0,7}`;
 const CHARACTER = new RegExp(`${FLAG}|${SYMBOL}(?:\\u200D${SYMBOL}){0,3}`, 'gu');
 
-const charactersOf = (text) => text.match(CHARACTER) ?? [];
-
-export const countCharacters = (text) => charactersOf(text).length;
-
-export const clipCharacters = (text, max) =>
-  text.length <= max ? text : charactersOf(text).slice(0, max).join('');
+export const countCharacters = (text) => text.match(CHARACTER)?.length ?? 0;
 
 const CYRILLIC_TWINS = 'АВЕКМНОРСТУХ';
 const LATIN_TWINS = 'ABEKMHOPCTYX';

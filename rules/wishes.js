@@ -24,6 +24,12 @@ export function checkWishes(wishes, paymentMethod) {
   return null;
 }
 
+/** What cannot be added to an order that is not yet placed. */
+export const draftLocks = (wishes, paymentMethod) =>
+  !wishes.cardReader && usesCard(paymentMethod)
+    ? { cardReader: { code: 'wish_locked', wish: 'cardReader' } }
+    : {};
+
 /** `wishes` with the fields given in `change`. The other person's phone is kept only while needed. */
 export function mergeWishes(wishes, change = {}) {
   const pick = (key) => (change[key] === undefined ? wishes[key] : change[key]);

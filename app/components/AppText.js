@@ -5,8 +5,17 @@ import { colors, typeScale } from '../constants/theme';
 // Large figures are readable already, and would not fit a small phone at twice the size.
 const MAX_SCALES = { title: 1.5, amount: 1.4, offer: 1.1 };
 
-// A phone scales text by itself; a browser does so only for sizes in rem.
-const scalable = (pixels, maxScale) => `min(${pixels / 16}rem, ${pixels * maxScale}px)`;
+const inRem = (pixels, maxScale) => pixels && `min(${pixels / 16}rem, ${pixels * maxScale}px)`;
+
+/** A phone scales text by itself; a browser does so only for sizes in rem. */
+export const scalableType = (type, maxScale = 2) =>
+  Platform.OS === 'web'
+    ? {
+        ...type,
+        fontSize: inRem(type.fontSize, maxScale),
+        lineHeight: inRem(type.lineHeight, maxScale),
+      }
+    : type;
 
 /** `variant` is a key of the type scale, and `tone` a key of the colours. */
 export default function AppText({
@@ -17,16 +26,11 @@ export default function AppText({
   style,
   ...props
 }) {
-  const type = typeScale[variant];
   return (
     <Text
       maxFontSizeMultiplier={maxScale}
       style={[
-        type,
-        Platform.OS === 'web' && {
-          fontSize: scalable(type.fontSize, maxScale),
-          lineHeight: scalable(type.lineHeight, maxScale),
-        },
+        scalableType(typeScale[variant], maxScale),
         { color: colors[tone] },
         centred && { textAlign: 'center' },
         style,

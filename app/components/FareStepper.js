@@ -8,6 +8,7 @@ import { t } from '../constants/i18n';
 import { colors, space, typeScale } from '../constants/theme';
 import AppText from './AppText';
 import Button from './Button';
+import LiveText from './LiveText';
 import Panel from './Panel';
 
 const DIGIT_WIDTH = 34;
@@ -75,14 +76,13 @@ export default function FareStepper({
           ₽
         </AppText>
       </View>
-      <AppText
+      <LiveText
         role={problem ? 'alert' : undefined}
-        aria-live="polite"
         centred
         tone={problem ? 'danger' : 'secondary'}
       >
         {problem ? describeError(problem) : comparison}
-      </AppText>
+      </LiveText>
       <View style={styles.steps}>
         {[-1, 1].map((direction) => (
           <Button

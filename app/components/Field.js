@@ -4,8 +4,9 @@ import { StyleSheet, TextInput, View } from 'react-native';
 import { countCharacters } from '../../rules/text.js';
 import { t } from '../constants/i18n';
 import { colors, fonts, radii, sizes, space } from '../constants/theme';
-import AppText from './AppText';
+import AppText, { scalableType } from './AppText';
 import Icon from './Icon';
+import LiveText from './LiveText';
 
 export const isTooLong = (text, max) => countCharacters(text.trim()) > max;
 
@@ -65,9 +66,9 @@ export default function Field({
         {trailing}
       </View>
       {problem ? (
-        <AppText role="alert" aria-live="polite" variant="caption" tone="danger">
+        <LiveText role="alert" variant="caption" tone="danger">
           {problem}
-        </AppText>
+        </LiveText>
       ) : null}
     </View>
   );
@@ -95,8 +96,7 @@ const styles = StyleSheet.create({
     minHeight: sizes.control,
     paddingLeft: 0,
     paddingRight: space.m,
-    fontFamily: fonts.medium,
-    fontSize: 16,
+    ...scalableType({ fontFamily: fonts.medium, fontSize: 16 }),
     color: colors.text,
   },
   multiline: { minHeight: 72, maxHeight: 140, paddingVertical: space.m, textAlignVertical: 'top' },

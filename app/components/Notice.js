@@ -2,6 +2,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { colors, radii, space } from '../constants/theme';
 import AppText from './AppText';
+import LiveText from './LiveText';
 import Touch from './Touch';
 
 const BRIEF_LENGTH = 24;
@@ -14,9 +15,7 @@ export default function Notice({ text, note, tone = 'info', actions = [], style 
   return (
     <View style={[styles.notice, { borderLeftColor: STRIPES[tone] }, style]}>
       <View style={[styles.text, text.length > BRIEF_LENGTH && styles.longText]}>
-        <AppText role="alert" aria-live="polite">
-          {text}
-        </AppText>
+        <LiveText role="alert">{text}</LiveText>
         {/* Outside the live region, since a note may tick every second. */}
         {note && (
           <AppText variant="caption" tone="secondary">

@@ -1,9 +1,10 @@
 import BottomSheet, { BottomSheetScrollView } from '@gorhom/bottom-sheet';
-import { useImperativeHandle, useMemo, useRef, useState } from 'react';
+import { startTransition, useImperativeHandle, useMemo, useRef, useState } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { t } from '../constants/i18n';
 import { colors, radii } from '../constants/theme';
+import useFormScroller from './useFormScroller';
 
 export const HANDLE_HEIGHT = 16;
 
@@ -24,7 +25,7 @@ function Handle() {
  */
 export default function Sheet({ ref, resting, raised, children }) {
   const { height } = useWindowDimensions();
-  const scroller = useRef(null);
+  const scroller = useFormScroller();
   const pendingScroll = useRef(null);
   const [isRaised, setRaised] = useState(false);
   // It takes its place at once when the screen opens, and slides only under the rider's hand.
@@ -44,6 +45,9 @@ export default function Sheet({ ref, resting, raised, children }) {
     },
   }));
 
+  // Not urgent, so that whatever was touched shows its press first.
+  const noteTouch = () => startTransition(() => setTouched(true));
+
   function settle(index) {
     if (snapPoints.length > 1) setRaised(index > 0);
     if (pendingScroll.current && index > 0)
@@ -54,7 +58,7 @@ export default function Sheet({ ref, resting, raised, children }) {
   // The library loses its place when its container and its snap points change together, as they
   // would with a footer or the keyboard. So the container keeps one height, and moves as a whole.
   return (
-    <View style={[styles.container, { height }]} onTouchStart={() => setTouched(true)}>
+    <View style={[styles.container, { height }]} onTouchStart={noteTouch}>
       <BottomSheet
         // Leaves the clipping to ScreenFrame.
         detached

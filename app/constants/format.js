@@ -19,8 +19,10 @@ export const formatChange = (difference, format = formatMoney) =>
 export const formatCountdown = (seconds) =>
   `${Math.floor(seconds / 60)}:${String(seconds % 60).padStart(2, '0')}`;
 
-export const formatRoute = ({ distanceM, durationS }) =>
-  `${formatDistance(distanceM)} · ${formatDuration(durationS)}`;
+export const formatRoute = ({ distanceM, durationS, intercity }) =>
+  [formatDistance(distanceM), formatDuration(durationS), intercity && t('route.intercity')]
+    .filter(Boolean)
+    .join(' · ');
 
 export const formatAddress = ({ label, entrance }) =>
   entrance ? `${label}, ${t('place.entranceNumber', { entrance })}` : label;

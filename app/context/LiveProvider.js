@@ -1,10 +1,11 @@
 import { useEffect } from 'react';
 
+import { isOpen } from '../../rules/status.js';
 import { onForeground } from '../platform/foreground';
 import { onNetworkChange } from '../platform/network';
 import { rememberMessage } from '../services/chat.service';
 import { http } from '../services/http';
-import { rememberOrder } from '../services/orderCache';
+import { heldActiveOrders, rememberOrder } from '../services/orderCache';
 import { reloadActiveOrders } from '../services/orders.service';
 import { queryClient, refetchSubjects } from '../services/queryCache';
 import { noteCarPosition } from '../stores/cars.store';
@@ -47,6 +48,7 @@ function startListening() {
   };
   const live = connectLive({
     getToken: () => useSessionStore.getState().tokens?.accessToken,
+    isUrgent: () => heldActiveOrders().some(isOpen),
     probe: () => http.get('/health'),
     onDown() {
       isSocketUp = false;

@@ -15,6 +15,7 @@ beforeEach(() => {
   live = createScriptedLive(server);
   openSocket.mockImplementation(live.openSocket);
   heard = {
+    isUrgent: () => server.hasOrder,
     probe: async () => (live.isSilent ? new Promise(() => {}) : {}),
     onOpen: jest.fn(),
     onFrame: jest.fn(),
@@ -35,26 +36,26 @@ function cutOff() {
   live.drop();
 }
 
-test('a delay is never zero or over 10 s, and never shrinks as failures mount', () => {
+test('a delay is never zero or over 1.4 s, and never shrinks as failures mount', () => {
   const jitter = fc.double({ min: 0, max: 1, noNaN: true });
   fc.assert(
     fc.property(fc.nat(5000), jitter, (failures, random) => {
       const delay = reconnectDelay(failures, random);
       expect(delay).toBeGreaterThanOrEqual(100);
       expect(delay).toBeLessThanOrEqual(reconnectDelay(failures + 1, random));
-      expect(delay).toBeLessThanOrEqual(10_000);
+      expect(delay).toBeLessThanOrEqual(1400);
     }),
     { seed: 1 },
   );
   expect(reconnectDelay(3, 0)).toBe(reconnectDelay(3, 1) / 2);
 });
 
-test('tries back off, briskly at first and slowly after a long outage', () => {
+test('tries back off, and stay brisk through a long outage', () => {
   cutOff();
   pass(200_000);
   const gaps = gapsBetween(live.handshakes).map((gap) => Math.round(gap / 100) * 100);
   expect(gaps.slice(0, 5)).toEqual([200, 400, 800, 1400, 1400]);
-  expect(gaps.at(-1)).toBe(10_000);
+  expect(gaps.at(-1)).toBe(1400);
 });
 
 test('a socket that works resets the backoff, and each try takes the newest token', () => {
@@ -102,6 +103,35 @@ test('a try that hangs is cut short within 2 s of the signal coming back', async
   live.isSilent = false;
   await jest.advanceTimersByTimeAsync(1500);
   expect(connection.send('ping')).toBe(true);
+});
+
+test.each([0, 100, 700, 1600, 3100, 6300, 9000, 30_000])(
+  'with an open order, a socket that died in a silence of %i ms is replaced within 2 s of its end',
+  async (silenceMs) => {
+    server.hasOrder = true;
+    live.emit('order.updated', {});
+    pass(10);
+    live.isSilent = true;
+    live.forget();
+    await jest.advanceTimersByTimeAsync(silenceMs);
+    live.isSilent = false;
+    await jest.advanceTimersByTimeAsync(1600);
+    expect(live.isConnected()).toBe(true);
+  },
+);
+
+test('a slow network is not taken for a dead socket', async () => {
+  const { emit } = live;
+  live.emit = (...frame) => setTimeout(() => emit(...frame), 2000);
+  connection.close();
+  connection = connectLive({
+    ...heard,
+    getToken: () => 'token',
+    isUrgent: () => true,
+    probe: () => new Promise((resolve) => setTimeout(resolve, 2000)),
+  });
+  await jest.advanceTimersByTimeAsync(60_000);
+  expect(live.handshakes).toHaveLength(2);
 });
 
 test('nothing is heard or tried after close', () => {

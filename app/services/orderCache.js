@@ -9,6 +9,9 @@ export const ACTIVE_IDS_KEY = ['activeOrders'];
 export const heldOrder = (id) => queryClient.getQueryData(orderKey(id));
 export const heldActiveIds = () => queryClient.getQueryData(ACTIVE_IDS_KEY) ?? [];
 
+export const isActiveNow = (order) => Boolean(order) && isListedActive(order, serverNow());
+export const heldActiveOrders = () => heldActiveIds().map(heldOrder).filter(isActiveNow);
+
 function followCar(order) {
   if (!order.driver || !isOpen(order)) return forgetCar(order.id);
   const { lat, lon, heading } = order.driver;
@@ -18,7 +21,7 @@ function followCar(order) {
 
 function listIfActive(order) {
   const ids = heldActiveIds();
-  if (isListedActive(order, serverNow()) && !ids.includes(order.id)) {
+  if (isActiveNow(order) && !ids.includes(order.id)) {
     queryClient.setQueryData(ACTIVE_IDS_KEY, [order.id, ...ids]);
   }
 }

@@ -2,9 +2,9 @@ import { useMutation, useQuery } from '@tanstack/react-query';
 
 import { randomId } from '../platform/randomId';
 import { changeDraft, useDraftStore } from '../stores/draft.store';
-import { http, withRequestKey } from './http';
-import { heldActiveIds, heldOrder, rememberOrder } from './orderCache';
-import { reloadActiveOrders } from './orders.service';
+import { ApiError, http, withRequestKey } from './http';
+import { heldActiveIds, rememberOrder } from './orderCache';
+import { fetchActiveOrders } from './orders.service';
 import { refetchSubjects } from './queryCache';
 
 // Well inside the two minutes for which the server holds a quoted price.
@@ -35,38 +35,47 @@ export const useQuote = (trip) =>
     staleTime: QUOTE_FRESH_MS,
   });
 
-async function sendOrder(fields) {
-  const earlier = useDraftStore.getState().attempt;
-  const attempt = earlier ?? { key: randomId(), knownIds: heldActiveIds() };
-  // The key is on disk before the request leaves, and is reused until the outcome is known.
-  await changeDraft({ attempt });
-  const body = { ...fields, ...routeBody(fields) };
-  const { orders } = await http
-    .post('/v1/orders', body, withRequestKey(attempt.key))
-    .catch((error) => recover(error, attempt, Boolean(earlier)));
-  const placed = orders.map(rememberOrder);
-  // A repeated request is answered with the orders as they were at first.
-  if (earlier) refetchSubjects('activeOrders');
-  refetchSubjects('recent', 'rider', 'bonuses');
-  return placed;
-}
-
 /** Active orders that were not there when the attempt began: it went through, reply or no reply. */
 export const ordersPlacedBy = ({ knownIds }, activeOrders) =>
   activeOrders.filter(({ id }) => !knownIds.includes(id));
 
-// These are given before the key is looked at, so they say nothing about an earlier try.
-const EARLY_REFUSALS = [400, 401, 413, 429];
+const post = async (fields, { key }) =>
+  (await http.post('/v1/orders', { ...fields, ...routeBody(fields) }, withRequestKey(key))).orders;
 
-async function recover(error, attempt, isRepeat) {
-  if (!error.isRefusal || (isRepeat && EARLY_REFUSALS.includes(error.status))) throw error;
-  if (error.code === 'key_reused') {
-    const orders = ordersPlacedBy(attempt, (await reloadActiveOrders()).map(heldOrder));
-    if (orders.length > 0) return { orders };
+async function sendFirst(fields) {
+  const attempt = { key: randomId(), knownIds: heldActiveIds() };
+  // The key is on disk before the request leaves, and is reused until the outcome is known.
+  await changeDraft({ attempt });
+  try {
+    return (await post(fields, attempt)).map(rememberOrder);
+  } catch (error) {
+    if (error.isRefusal) await changeDraft({ attempt: null });
+    throw error;
   }
-  await changeDraft({ attempt: null });
-  if (error.code === 'fare_changed') await refetchSubjects('town', 'quote');
-  throw error;
 }
 
-export const usePlaceOrder = () => useMutation({ mutationFn: sendOrder });
+/**
+ * A refusal keeps the key, since the first request may yet arrive. A success may be the first one's,
+ * repeated as it was then, so only the active orders tell whether a car is coming.
+ */
+async function sendAgain(fields, attempt) {
+  await post(fields, attempt).catch((error) => {
+    if (error.code !== 'key_reused') throw error;
+  });
+  const orders = ordersPlacedBy(attempt, await fetchActiveOrders());
+  if (orders.length > 0) return orders;
+  await changeDraft({ attempt: null });
+  throw new ApiError({ code: 'key_reused' }, 422);
+}
+
+function sendOrder(fields) {
+  const { attempt } = useDraftStore.getState();
+  return attempt ? sendAgain(fields, attempt) : sendFirst(fields);
+}
+
+export const usePlaceOrder = () =>
+  useMutation({
+    mutationFn: sendOrder,
+    onSuccess: () => void refetchSubjects('recent', 'rider', 'bonuses'),
+    onError: ({ code }) => code === 'fare_changed' && refetchSubjects('town', 'quote'),
+  });

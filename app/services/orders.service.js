@@ -1,27 +1,50 @@
 import { useMutation, useQueries, useQuery } from '@tanstack/react-query';
 
 import { isListedActive } from '../../rules/status.js';
-import { serverNow } from '../stores/connection.store';
+import { useByServerTime } from '../stores/connection.store';
 import { http } from './http';
-import { ACTIVE_IDS_KEY, heldActiveIds, orderKey, rememberOrder } from './orderCache';
+import {
+  ACTIVE_IDS_KEY,
+  heldActiveIds,
+  heldOrder,
+  isActiveNow,
+  orderKey,
+  rememberOrder,
+} from './orderCache';
 import { queryClient } from './queryCache';
+
+// A server that was restored from a backup lacks the latest orders, and no car is coming for those.
+function asCancelled(id, error) {
+  const held = heldOrder(id);
+  if (error.code !== 'not_found' || !held) throw error;
+  return isActiveNow(held) ? { ...held, status: 'cancelled', version: held.version + 1 } : held;
+}
 
 const orderQuery = (id) => ({
   queryKey: orderKey(id),
-  queryFn: async () => rememberOrder(await http.get(`/v1/orders/${id}`)),
+  queryFn: () =>
+    http
+      .get(`/v1/orders/${id}`)
+      .catch((error) => asCancelled(id, error))
+      .then(rememberOrder),
 });
+
+/** Always a new request, where a query would join one that is under way. */
+export const fetchActiveOrders = async () =>
+  (await http.get('/v1/orders', { params: { active: true } })).orders.map(rememberOrder);
 
 const activeIdsQuery = {
   queryKey: ACTIVE_IDS_KEY,
   async queryFn() {
     const knownBefore = heldActiveIds();
-    const { orders } = await http.get('/v1/orders', { params: { active: true } });
-    const ids = orders.map((order) => rememberOrder(order).id);
+    const ids = (await fetchActiveOrders()).map(({ id }) => id);
 
     // These ended while we were not listening, and a screen may still show them.
     const ended = knownBefore.filter((id) => !ids.includes(id));
     await Promise.all(
-      ended.map((id) => queryClient.fetchQuery({ ...orderQuery(id), staleTime: 0 })),
+      ended
+        .filter(heldOrder)
+        .map((id) => queryClient.fetchQuery({ ...orderQuery(id), staleTime: 0 })),
     );
 
     const placedMeanwhile = heldActiveIds().filter(
@@ -45,7 +68,11 @@ const NO_IDS = [];
 /** Newest first. `isFresh` turns true once the server has been asked since this screen opened. */
 export function useActiveOrders() {
   const { data: ids = NO_IDS, isFetchedAfterMount } = useQuery(activeIdsQuery);
-  const orders = useOrders(ids).filter((order) => isListedActive(order, serverNow()));
+  const held = useOrders(ids);
+  const listedIds = useByServerTime((now) =>
+    held.map((order) => isListedActive(order, now) && order.id).join(),
+  );
+  const orders = held.filter(({ id }) => listedIds.includes(id));
   return { orders, isFresh: isFetchedAfterMount };
 }
 

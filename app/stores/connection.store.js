@@ -1,5 +1,7 @@
 import { create } from 'zustand';
 
+import { useTimeBound } from '../platform/clock';
+
 /** Online means that our own API answers. */
 export const useConnectionStore = create(() => ({ isOnline: true }));
 
@@ -9,7 +11,10 @@ let lastAnswerAt = null;
 /** The server's time, so that a phone with a wrong clock still counts down truly. */
 export const serverNow = () => Date.now() + clockOffsetMs;
 
-export const lastHeardAt = () => lastAnswerAt;
+/** What `read(now)` gives by the server's clock, kept up to date as time passes. */
+export const useByServerTime = (read) => useTimeBound(() => read(serverNow()));
+
+export const useLastHeardAt = () => useTimeBound(() => lastAnswerAt);
 
 export function noteAnswer(serverTime) {
   if (serverTime) clockOffsetMs = serverTime - Date.now();

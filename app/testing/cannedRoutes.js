@@ -101,7 +101,7 @@ export const cannedRoutes = (api) => ({
       .filter((order) => !params.unpaid || order.paymentStatus === 'unpaid'),
     nextCursor: null,
   }),
-  'GET /v1/orders/:id': ({ id }) => api.order(id),
+  'GET /v1/orders/:id': ({ id }) => api.order(id) ?? Promise.reject(refusal('not_found')),
   'GET /v1/orders/:id/ahead': () => ({ path: null }),
   'GET /v1/orders/:id/messages': ({ id }) => ({
     messages: api.messages.filter(({ orderId }) => orderId === id),

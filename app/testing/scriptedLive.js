@@ -20,6 +20,8 @@ export function createScriptedLive(api) {
     },
     /** Changes an order as dispatch would, and tells the app. */
     update: (id, fields) => live.emit('order.updated', api.changeOrder(id, fields)),
+    /** Ends the sockets without the app being told, as a carrier's gateway may. */
+    forget: () => open.clear(),
     drop() {
       open.forEach((socket) => setTimeout(() => socket.onclose?.()));
       open.clear();

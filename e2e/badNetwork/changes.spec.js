@@ -52,6 +52,25 @@ test.describe('an edit', () => {
     });
   }
 
+  test('whose reply is slow is not shown as done before it, and is applied once', async ({
+    app,
+    account,
+    network,
+  }) => {
+    const order = await openOrder({ app, account });
+    await app.changeDestination(FAR);
+    const fare = await app.priceOn(app.confirmButton());
+    const slow = network.holdReplies('PATCH');
+    await app.tap(app.confirmButton());
+    await slow.caught;
+    await expect(app.confirmButton()).toBeDisabled();
+    await expect(app.text('Updated')).toBeHidden();
+
+    await slow.release();
+    await app.see('Updated');
+    expect(await account.reread(order)).toMatchObject({ fare, version: order.version + 1 });
+  });
+
   test('of the fare whose reply is lost is confirmed by the order itself', async ({
     app,
     account,

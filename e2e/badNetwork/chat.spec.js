@@ -77,3 +77,20 @@ test('what the driver wrote during an outage arrives after it', async ({
   network.restore();
   await expectChat(app, [/Hello/, /Я у второго подъезда/]);
 });
+
+test('a slow reload of the chat loses nothing that was written meanwhile', async ({
+  app,
+  driver,
+  network,
+  order,
+}) => {
+  const slow = network.holdReplies('GET /messages');
+  await network.cutSocket();
+  network.openSocket();
+  await slow.caught;
+  await app.writeInChat('Meanwhile');
+  await expectChat(app, [/Hello/, /Meanwhile.*Delivered/]);
+  await slow.release();
+  await driver.write(order, 'Еду');
+  await expectChat(app, [/Hello/, /Meanwhile.*Delivered/, /Еду/]);
+});

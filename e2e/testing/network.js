@@ -85,6 +85,7 @@ export async function controlNetwork(page) {
     letThrough: (request) => addFault(request, (route) => route.continue()),
     dropRequests,
     cutSocket,
+    openSocket: () => (socketState = 'open'),
     untilSocketOpens: () =>
       expect.poll(() => [...sockets].some(({ isHeard }) => isHeard)).toBe(true),
     /** The server acts, and its answer never arrives. */

@@ -13,6 +13,7 @@ import NativeSurface from './native/NativeSurface';
  * - `car`: `{ tariff, path?, getPosition(), subscribe(listener) }`, kept in view until a drag.
  * - `onDragStart()`, `onDragEnd({ lat, lon })`: the rider's own gestures, and the centre after them.
  * - `active`: false while another screen covers this one.
+ * - `yields`: true while the sheet has more pressing work than loading the web's map.
  * - `credit`, `accessibilityLabel`, `style`.
  */
 export default function TownMap(props) {

@@ -5,14 +5,16 @@ import { logo } from '../../assets';
 import AppText from '../../components/AppText';
 import { BackButton } from '../../components/Header';
 import ScreenFrame from '../../components/ScreenFrame';
+import useFormScroller from '../../components/useFormScroller';
 import { colors, radii, space } from '../../constants/theme';
 
 export default function AuthFrame({ title, text, hasBack, footer, children }) {
   const { top } = useSafeAreaInsets();
+  const scroller = useFormScroller();
   return (
     <ScreenFrame footer={footer}>
       <View style={[styles.statusBar, { height: top }]} />
-      <ScrollView keyboardShouldPersistTaps="handled">
+      <ScrollView ref={scroller} keyboardShouldPersistTaps="handled">
         <View style={styles.banner}>
           <Image aria-hidden source={logo} style={styles.logo} />
           <View style={styles.back}>{hasBack && <BackButton />}</View>

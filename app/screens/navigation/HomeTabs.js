@@ -3,6 +3,7 @@ import { useEffect } from 'react';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import Icon from '../../components/Icon';
+import Touch from '../../components/Touch';
 import { t } from '../../constants/i18n';
 import { colors, fonts } from '../../constants/theme';
 import { keepOfflineCopies } from '../../services/offlineCopies';
@@ -22,6 +23,11 @@ const TABS = [
   { name: 'Profile', icon: 'person', component: Profile },
 ];
 
+// The library's own button does not show a press, except on Android.
+const tabButton = ({ href, hoverEffect, pressOpacity, android_ripple, ...props }) => (
+  <Touch {...props} />
+);
+
 export default function HomeTabs() {
   const { bottom } = useSafeAreaInsets();
   useEffect(() => keepOfflineCopies(), []);
@@ -29,6 +35,7 @@ export default function HomeTabs() {
     <Tabs.Navigator
       screenOptions={{
         headerShown: false,
+        tabBarButton: tabButton,
         tabBarActiveTintColor: colors.accent,
         tabBarInactiveTintColor: colors.secondary,
         tabBarAllowFontScaling: false,

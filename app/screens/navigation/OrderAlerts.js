@@ -5,9 +5,10 @@ import { isOpen } from '../../../rules/status.js';
 import { onLiveFrame } from '../../context/LiveProvider';
 import { createLocalPushChannel } from '../../context/localPushChannel';
 import { notifier } from '../../platform/notifier';
+import { heldActiveOrders } from '../../services/orderCache';
 import { useActiveOrders } from '../../services/orders.service';
 import { useAlertsStore } from '../../stores/alerts.store';
-import { heldActiveOrders, routeToOrder } from './orderRoute';
+import { routeToOrder } from './orderRoute';
 
 function createChannel(navigator) {
   function isBeingRead({ subject, orderId }) {

@@ -48,6 +48,9 @@ const SIGNED_IN = {
   AddCard,
 };
 
+// Else iOS 26 goes back on a swipe anywhere, such as a drag of the map.
+const SCREEN_OPTIONS = { headerShown: false, fullScreenGestureEnabled: false };
+
 const THEME = {
   ...DarkTheme,
   colors: { ...DarkTheme.colors, primary: colors.accent, background: colors.ground },
@@ -64,7 +67,7 @@ export default function RootStack({ startState, pushChannel }) {
       theme={THEME}
       documentTitle={{ formatter: () => t('common.appName') }}
     >
-      <Stack.Navigator screenOptions={{ headerShown: false }}>
+      <Stack.Navigator screenOptions={SCREEN_OPTIONS}>
         {Object.entries(screens).map(([name, component]) => (
           <Stack.Screen key={name} name={name} component={component} />
         ))}

@@ -1,15 +1,9 @@
-import { isListedActive } from '../../../rules/status.js';
-import { heldActiveIds, heldOrder } from '../../services/orderCache';
-import { serverNow } from '../../stores/connection.store';
-
-const isActive = (order) => Boolean(order) && isListedActive(order, serverNow());
-
-export const heldActiveOrders = () => heldActiveIds().map(heldOrder).filter(isActive);
+import { heldOrder, isActiveNow } from '../../services/orderCache';
 
 /** The screen that shows an order as it now stands. */
 export function routeToOrder(orderId) {
   const order = heldOrder(orderId);
-  if (isActive(order)) {
+  if (isActiveNow(order)) {
     return { name: 'ActiveOrder', params: { orderIds: [orderId], shownId: orderId } };
   }
   const name = order?.status === 'completed' ? 'TripSummary' : 'TripDetail';

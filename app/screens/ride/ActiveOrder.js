@@ -9,7 +9,7 @@ import RouteSummary from '../../components/RouteSummary';
 import Screen from '../../components/Screen';
 import { t } from '../../constants/i18n';
 import { useOrder } from '../../services/orders.service';
-import { serverNow, useIsOnline } from '../../stores/connection.store';
+import { useByServerTime, useIsOnline } from '../../stores/connection.store';
 import AlertsNote from './active/AlertsNote';
 import CarTabs from './active/CarTabs';
 import DriverCard from './active/DriverCard';
@@ -27,7 +27,7 @@ import { describeWishes } from './parts/wishSummary';
 
 function OrderSheet({ order, tabs }) {
   const isOnline = useIsOnline();
-  const isActive = isListedActive(order, serverNow());
+  const isActive = useByServerTime((now) => isListedActive(order, now));
   const wishes = describeWishes(order.wishes);
 
   return (

@@ -50,6 +50,7 @@ export default function MapHome() {
         <RideMap
           {...frame}
           hasPin
+          yields={isFinding && !pickup}
           focus={centre && !auto.isDragging ? [centre] : undefined}
           focusToken={recentred}
           markers={position ? [{ ...position, key: 'rider', kind: 'rider' }] : []}

@@ -26,9 +26,7 @@ import useWishesCheck from './parts/useWishesCheck';
 
 function RouteChip({ priced, bonuses }) {
   const [isOpen, setOpen] = useState(false);
-  const title = [formatRoute(priced), priced.intercity && t('route.intercity')]
-    .filter(Boolean)
-    .join(' · ');
+  const title = formatRoute(priced);
   return (
     <>
       <Chip

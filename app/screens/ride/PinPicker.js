@@ -7,6 +7,7 @@ import { BackButton } from '../../components/Header';
 import MapSheet from '../../components/MapSheet';
 import Row from '../../components/Row';
 import Spinner from '../../components/Spinner';
+import useAnnouncement from '../../components/useAnnouncement';
 import { describeError } from '../../constants/errorText';
 import { formatAddress } from '../../constants/format';
 import { t } from '../../constants/i18n';
@@ -38,6 +39,7 @@ export default function PinPicker({ route, navigation }) {
   const place = withTypedNumber(lookup.data, street);
   const refusal = refusalFor(role, place);
   const isIntercity = place?.inArea === false && !refusal;
+  useAnnouncement(place?.label);
 
   return (
     <MapSheet
@@ -66,7 +68,7 @@ export default function PinPicker({ route, navigation }) {
         {t(`place.field.${role}`)}
       </AppText>
       <Row
-        aria-live="polite"
+        role="status"
         icon={refusal ? 'alert-circle-outline' : 'location'}
         tone={refusal ? 'danger' : undefined}
         title={place ? formatAddress(place) : t('place.findingAddress')}

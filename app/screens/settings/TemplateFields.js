@@ -1,7 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 
 import { usesCard } from '../../../rules/payment.js';
-import { checkWishes } from '../../../rules/wishes.js';
+import { checkWishes, draftLocks } from '../../../rules/wishes.js';
 import AppText from '../../components/AppText';
 import IconButton from '../../components/IconButton';
 import Loaded from '../../components/Loaded';
@@ -20,8 +20,6 @@ import { askForPlace } from '../../stores/placeRequest.store';
 
 // A template keeps the method and not a card, so it still works after the card is replaced.
 const ANY_CARD = 'default';
-
-const READER_LOCK = { code: 'wish_locked', wish: 'cardReader' };
 
 function PickupPoint({ pickup, pickPlace, onChange }) {
   const title = pickup ? formatAddress(pickup) : t('templates.anyPickup');
@@ -93,7 +91,7 @@ export default function TemplateFields({ template, isChecked, onChange }) {
       <Heading>{t('wishes.title')}</Heading>
       <WishesForm
         wishes={wishes}
-        locks={{ cardReader: byCard && !wishes.cardReader && READER_LOCK }}
+        locks={draftLocks(wishes, paymentMethod)}
         problem={isChecked ? checkWishes(wishes, paymentMethod) : null}
         onChange={(change) => onChange({ wishes: { ...wishes, ...change } })}
       />

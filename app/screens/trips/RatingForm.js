@@ -1,6 +1,7 @@
 import { RATING_COMMENT_MAX } from '../../../rules/limits.js';
 import AppText from '../../components/AppText';
 import Field from '../../components/Field';
+import LiveText from '../../components/LiveText';
 import Panel from '../../components/Panel';
 import { t } from '../../constants/i18n';
 import { StarChoice } from './Stars';
@@ -14,9 +15,9 @@ export default function RatingForm({ form }) {
       </AppText>
       <StarChoice value={form.stars} onChange={form.setStars} />
       {form.lacksStars && (
-        <AppText role="alert" variant="caption" tone="danger" centred>
+        <LiveText role="alert" variant="caption" tone="danger" centred>
           {t('rating.starsMissing')}
-        </AppText>
+        </LiveText>
       )}
       <Field
         multiline

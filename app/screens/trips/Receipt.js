@@ -5,6 +5,7 @@ import AmountLine from '../../components/AmountLine';
 import AppText from '../../components/AppText';
 import Badge from '../../components/Badge';
 import Panel from '../../components/Panel';
+import useAnnouncement from '../../components/useAnnouncement';
 import { formatMoney } from '../../constants/format';
 import { t } from '../../constants/i18n';
 import { space } from '../../constants/theme';
@@ -27,6 +28,7 @@ function meansOf({ paymentMethod, cardLast4, settledInCash }) {
 export default function Receipt({ order }) {
   const isTrip = order.status === 'completed';
   const { tone, text } = RESULTS[order.paymentStatus];
+  useAnnouncement(t(text));
   return (
     <Panel navy>
       <View style={styles.total}>
@@ -34,7 +36,7 @@ export default function Receipt({ order }) {
         <AppText variant="amount">
           {formatMoney(isTrip ? order.finalFare : order.cancelFee)}
         </AppText>
-        <View aria-live="polite">
+        <View role="status">
           <Badge tone={tone} title={t(text)} />
         </View>
       </View>

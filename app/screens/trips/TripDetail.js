@@ -8,7 +8,7 @@ import Screen from '../../components/Screen';
 import { t } from '../../constants/i18n';
 import { useTrip } from '../../services/history.service';
 import { useTown } from '../../services/town.service';
-import { serverNow } from '../../stores/connection.store';
+import { useByServerTime } from '../../stores/connection.store';
 import { prefillDraft } from '../../stores/draft.store';
 import DebtOptions from './DebtOptions';
 import GivenRating from './GivenRating';
@@ -19,6 +19,8 @@ export default function TripDetail({ navigation, route: { params } }) {
   const { orderId } = params;
   const trip = useTrip(orderId);
   const town = useTown().data;
+  const isActive = useByServerTime((now) => trip.data && isListedActive(trip.data, now));
+  const isRateable = useByServerTime((now) => trip.data && canRate(trip.data, now));
 
   function repeat() {
     prefillDraft(trip.data);
@@ -34,14 +36,14 @@ export default function TripDetail({ navigation, route: { params } }) {
         {(order) => (
           <>
             <Journey order={order} />
-            {isListedActive(order, serverNow()) && (
+            {isActive && (
               <Button
                 kind="tinted"
                 title={t('history.open')}
                 onPress={() => navigation.navigate('ActiveOrder', { orderIds: [orderId] })}
               />
             )}
-            {canRate(order, serverNow()) && (
+            {isRateable && (
               <Button
                 kind="tinted"
                 icon="star-outline"

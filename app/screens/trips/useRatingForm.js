@@ -5,7 +5,7 @@ import { canRate } from '../../../rules/status.js';
 import { isTooLong } from '../../components/Field';
 import { t } from '../../constants/i18n';
 import { useRateTrip } from '../../services/history.service';
-import { serverNow } from '../../stores/connection.store';
+import { useByServerTime } from '../../stores/connection.store';
 import { showToast } from '../../stores/toast.store';
 
 export default function useRatingForm(orderId, order) {
@@ -13,7 +13,7 @@ export default function useRatingForm(orderId, order) {
   const [comment, setComment] = useState('');
   const [isChecked, setChecked] = useState(false);
   const rating = useRateTrip(orderId);
-  const isOpen = Boolean(order) && canRate(order, serverNow());
+  const isOpen = useByServerTime((now) => Boolean(order) && canRate(order, now));
 
   function send() {
     setChecked(true);

@@ -1,3 +1,5 @@
+import { AccessibilityInfo } from 'react-native';
+
 import { NO_ANSWER } from '../cannedApi';
 import { HOSPITAL, makeOrder, PHARMACY, WITH_CAR } from '../cannedData';
 import { PRICE_LOCK } from '../cannedRoutes';
@@ -26,6 +28,21 @@ async function openEditor(fields) {
 }
 
 describe('editing an order', () => {
+  test('a screen reader says the new fare and the outcome, and nothing of a covered screen', async () => {
+    await openEditor();
+    const said = AccessibilityInfo.announceForAccessibility.mockClear();
+    await dispatch(id, WITH_CAR);
+    await pickPlace('Add stop', HOSPITAL);
+    await tap('Confirm · 370 ₽');
+    const texts = said.mock.calls.flat();
+    expect(texts).toContainEqual(expect.stringMatching(/^Fare 250.₽ → 370.₽/));
+    expect(texts.filter((text) => text === 'Updated')).toHaveLength(1);
+    expect(texts).not.toContain('Your car is on its way');
+
+    await dispatch(id, { status: 'arrived' });
+    expect(said).toHaveBeenLastCalledWith('Your car is waiting');
+  });
+
   test('a new stop shows old → new fare and why, and is sent only on a tap', async () => {
     await openEditor(WITH_CAR);
     expect(button('Confirm')).toBeDisabled();

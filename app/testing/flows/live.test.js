@@ -58,6 +58,22 @@ describe('a live order', () => {
     expectText(/^1:5[78]$/);
   });
 
+  test('an order that the server has lost to a restored backup ends', async () => {
+    await follow();
+    await loseSignal();
+    api.orders.length = 0;
+    await regainSignal();
+    expectText('Order cancelled');
+  });
+
+  test('a search that found no cars leaves the active orders by itself', async () => {
+    api.addOrder({ status: 'no_cars', updatedAt: inSeconds(10 - 30 * 60) });
+    await launchSignedIn();
+    expectText('Try again');
+    await wait(15_000);
+    expectNoText('Try again');
+  });
+
   test('an older order is ignored, from the socket or from a request', async () => {
     await follow();
     const older = api.order(id);

@@ -2,7 +2,7 @@ import { screen } from '@testing-library/react-native';
 
 import { NO_ANSWER } from '../cannedApi';
 import * as canned from '../cannedData';
-import { PRICE_LOCK } from '../cannedRoutes';
+import { PRICE_LOCK, refusal } from '../cannedRoutes';
 import { phone } from '../phone';
 import {
   api,
@@ -155,6 +155,35 @@ describe('ordering', () => {
     await tap(/^Order Economy/);
     expect(placed()[1].key).toBe(placed()[0].key);
     expectText('Looking for a car');
+  });
+
+  test('a repeat of an order that has ended since says so, and the next tap orders anew', async () => {
+    await setUpTrip();
+    const place = api.routes['POST /v1/orders'];
+    let first;
+    api.routes['POST /v1/orders'] = (request) => (first = place(request)) && NO_ANSWER;
+    await tap(/^Order Economy/);
+    api.changeOrder(first.orders[0].id, { status: 'cancelled' });
+    await restart();
+
+    api.routes['POST /v1/orders'] = (request) =>
+      request.key === placed()[0].key ? first : place(request);
+    await tap(/^Order Economy/);
+    expectText(/^Your earlier order went through and is already over/);
+    await tap(/^Order Economy/);
+    expectText('Looking for a car');
+    expect(api.orders.map(({ status }) => status)).toEqual(['searching', 'cancelled']);
+  });
+
+  test('a refused repeat keeps the key, since the first request may yet arrive', async () => {
+    await setUpTrip();
+    api.routes['POST /v1/orders'] = () => NO_ANSWER;
+    await tap(/^Order Economy/);
+    await restart();
+    api.routes['POST /v1/orders'] = () => Promise.reject(refusal('fare_changed', { fare: 120 }));
+    await tap(/^Order Economy/);
+    await tap(/^Order Economy/);
+    expect(placed().map(({ key }) => key)).toEqual(Array(3).fill(placed()[0].key));
   });
 
   test('an order whose reply was lost is found, and not sent again', async () => {

@@ -40,7 +40,7 @@ export default {
   active_order: 'You have an active order. Finish or cancel it first.',
   already_rated: 'You have already rated this trip.',
   rating_closed: 'A trip can be rated within 24 hours of its end.',
-  key_reused: 'Your earlier order did go through.',
+  key_reused: 'Your earlier order went through and is already over. Order again if you need a car.',
   too_many_orders: 'You have too many active orders. Finish or cancel one first.',
   too_many_templates: 'You have too many templates. Delete one first.',
   too_many_cards: 'You have too many cards. Delete one first.',

@@ -6,12 +6,14 @@ import { routeLook } from '../palette';
 const coordinatesOf = (path) =>
   decodePath(path).map(({ lat, lon }) => ({ latitude: lat, longitude: lon }));
 
+// A line is keyed by its path, since Android redraws a covered map's lines as they were at first.
 function RouteLines({ route, previousRoute }) {
   const coordinates = coordinatesOf(route);
   return (
     <>
       {previousRoute ? (
         <Polyline
+          key={previousRoute}
           testID="map-previous-route"
           coordinates={coordinatesOf(previousRoute)}
           strokeColor={routeLook.previousColor}
@@ -23,7 +25,7 @@ function RouteLines({ route, previousRoute }) {
       {route ? (
         // Apple Maps ignores zIndex and draws the newest line on top, so the route is added anew.
         <Polyline
-          key={previousRoute}
+          key={`${route} ${previousRoute}`}
           testID="map-route"
           coordinates={coordinates}
           strokeColor={routeLook.color}

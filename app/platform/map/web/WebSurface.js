@@ -15,7 +15,7 @@ export default function WebSurface(props) {
   const { town, layout, active, route, previousRoute, markers, car, accessibilityLabel } = props;
   const { width, height } = layout;
   const host = useRef(null);
-  const engine = useSharedMap(town, active);
+  const engine = useSharedMap(town, active, props.yields);
 
   useLayoutEffect(() => engine?.attach(host.current, width, height), [engine, width, height]);
   useLayoutEffect(() => engine?.setMarkers(markers), [engine, markers]);

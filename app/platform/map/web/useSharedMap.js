@@ -1,5 +1,8 @@
 import { useEffect, useLayoutEffect, useState, useSyncExternalStore } from 'react';
 
+// Starting MapLibre holds the main thread, which the sheet may need first.
+const LONGEST_YIELD_MS = 1500;
+
 // One map serves every screen: it moves into the frame that asked last, tiles and all.
 const claims = [];
 const listeners = new Set();
@@ -30,7 +33,7 @@ async function load(town) {
 }
 
 /** The map's engine while it is this caller's turn to show it, else null. */
-export function useSharedMap(town, active) {
+export function useSharedMap(town, active, yields) {
   const [claim] = useState(() => ({}));
 
   useLayoutEffect(() => {
@@ -44,8 +47,10 @@ export function useSharedMap(town, active) {
   }, [claim, active]);
 
   useEffect(() => {
-    if (active) load(town);
-  }, [town, active]);
+    if (!active) return undefined;
+    const timer = setTimeout(() => load(town), yields ? LONGEST_YIELD_MS : 0);
+    return () => clearTimeout(timer);
+  }, [town, active, yields]);
 
   return useSyncExternalStore(subscribe, () => (claims.at(-1) === claim ? engine : null));
 }

@@ -1,9 +1,9 @@
 import { StyleSheet, View } from 'react-native';
 
 import AppText from '../../../components/AppText';
-import useSecondsUntil from '../../../components/useSecondsUntil';
 import { formatCountdown } from '../../../constants/format';
 import { t } from '../../../constants/i18n';
+import { useSecondsUntil } from '../../../platform/clock';
 import { useCarsStore } from '../../../stores/cars.store';
 import { serverNow } from '../../../stores/connection.store';
 

@@ -14,9 +14,7 @@ export default function FareRow({ order }) {
   const [isOpen, setOpen] = useState(false);
   const fare = formatMoney(order.fare);
   const payment = t(`payment.${order.paymentMethod}`);
-  const route = [formatRoute(order), order.intercity && t('route.intercity')]
-    .filter(Boolean)
-    .join(' · ');
+  const route = formatRoute(order);
   return (
     <>
       <Touch

@@ -1,8 +1,8 @@
-import { useEffect } from 'react';
-import { AccessibilityInfo, Platform, StyleSheet, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import AppText from '../../../components/AppText';
 import Badge from '../../../components/Badge';
+import LiveText from '../../../components/LiveText';
 import Spinner from '../../../components/Spinner';
 import { t } from '../../../constants/i18n';
 import { tariffName } from '../../../constants/tariffs';
@@ -15,17 +15,12 @@ export default function OrderHeadline({ order }) {
   const headline = t(`active.headline.${order.status}`);
   const caption = COUNTDOWN_CAPTIONS[order.status];
 
-  // iOS has no live regions.
-  useEffect(() => {
-    if (Platform.OS === 'ios') AccessibilityInfo.announceForAccessibility(headline);
-  }, [headline]);
-
   return (
     <View style={styles.headline}>
       <View style={styles.texts}>
-        <AppText role="heading" aria-live="polite" variant="section">
+        <LiveText role="heading" variant="section">
           {headline}
-        </AppText>
+        </LiveText>
         <View style={styles.facts}>
           <Badge title={tariffName(order.tariff)} />
           <AppText variant="caption" tone="hint">

@@ -4,6 +4,7 @@ import { WISH_SURCHARGES } from '../../../../rules/fare.js';
 import AppText from '../../../components/AppText';
 import Icon from '../../../components/Icon';
 import Panel from '../../../components/Panel';
+import useAnnouncement from '../../../components/useAnnouncement';
 import {
   formatChange,
   formatDistance,
@@ -46,14 +47,10 @@ export default function FareChange({ order, next }) {
     .filter(Boolean)
     .join(', ');
   const [before, after] = [order.fare, next.fare].map(formatMoney);
+  const spoken = `${t('edit.fareChange', { before, after })}. ${reasons}`;
+  useAnnouncement(spoken);
   return (
-    <Panel
-      navy
-      accessible
-      role="status"
-      aria-label={`${t('edit.fareChange', { before, after })}. ${reasons}`}
-      style={styles.panel}
-    >
+    <Panel navy accessible role="status" aria-label={spoken} style={styles.panel}>
       <View style={styles.fares}>
         {!isSame && (
           <>

@@ -15,8 +15,8 @@ export function orderAgain(navigation, trip) {
   navigation.navigate('OrderSetup');
 }
 
-/** With `reorderWith`, the cancelled order is set up again with those changes. */
-export default function CancelDialog({ order, reorderWith, onClose }) {
+/** A Dialog's props. With `reorderWith`, the cancelled order is set up again with those changes. */
+export function useCancelQuestion({ order, reorderWith, onClose }) {
   const navigation = useNavigation();
   const cancel = useCancelOrder(order.id);
   const mayCost = cancelNeedsConfirmation(order);
@@ -29,27 +29,32 @@ export default function CancelDialog({ order, reorderWith, onClose }) {
     if (reorderWith) orderAgain(navigation, { ...order, ...reorderWith });
   }
 
-  return (
-    <Dialog
-      title={t(reorderWith ? 'active.reorderTitle' : 'active.cancelTitle')}
-      text={t(mayCost ? 'active.cancelMayCost' : 'active.cancelIsFree')}
-      action={{
-        kind: 'danger',
-        title: t(reorderWith ? 'edit.reorder' : 'active.cancelConfirm'),
-        busy: cancel.isPending,
-        onPress: confirm,
-      }}
-      closeTitle={t('active.keepOrder')}
-      onClose={onClose}
-    >
-      {cancel.error?.isRefusal && <ErrorNotice error={cancel.error} />}
-      {cancel.isError && !cancel.error.isRefusal && (
-        <Notice
-          tone="danger"
-          text={t('active.cancelUnconfirmed')}
-          actions={[{ title: t('common.retry'), onPress: confirm }]}
-        />
-      )}
-    </Dialog>
-  );
+  return {
+    title: t(reorderWith ? 'active.reorderTitle' : 'active.cancelTitle'),
+    text: t(mayCost ? 'active.cancelMayCost' : 'active.cancelIsFree'),
+    action: {
+      kind: 'danger',
+      title: t(reorderWith ? 'edit.reorder' : 'active.cancelConfirm'),
+      busy: cancel.isPending,
+      onPress: confirm,
+    },
+    closeTitle: t('active.keepOrder'),
+    onClose,
+    children: (
+      <>
+        {cancel.error?.isRefusal && <ErrorNotice error={cancel.error} />}
+        {cancel.isError && !cancel.error.isRefusal && (
+          <Notice
+            tone="danger"
+            text={t('active.cancelUnconfirmed')}
+            actions={[{ title: t('common.retry'), onPress: confirm }]}
+          />
+        )}
+      </>
+    ),
+  };
+}
+
+export default function CancelDialog(props) {
+  return <Dialog {...useCancelQuestion(props)} />;
 }

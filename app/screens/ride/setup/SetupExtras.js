@@ -1,7 +1,7 @@
 import { useState } from 'react';
 
 import { MAX_CARS } from '../../../../rules/limits.js';
-import { checkWishes, mergeWishes, NO_WISHES } from '../../../../rules/wishes.js';
+import { draftLocks, mergeWishes } from '../../../../rules/wishes.js';
 import AppText from '../../../components/AppText';
 import Button from '../../../components/Button';
 import Segments from '../../../components/Segments';
@@ -15,20 +15,16 @@ const CAR_COUNTS = Array.from({ length: MAX_CARS }, (_, index) => ({
   title: String(index + 1),
 }));
 
-const READER_LOCK = { cardReader: { code: 'wish_locked', wish: 'cardReader' } };
-
 /** The lower part of Order setup. `checkDraft` shows what is wrong with the wishes, if anything. */
 export default function SetupExtras({ draft, paymentMethod, checkDraft, ...formProps }) {
   const [isSaving, setSaving] = useState(false);
   const { wishes } = draft;
-  const isReaderLocked =
-    !wishes.cardReader && checkWishes({ ...NO_WISHES, cardReader: true }, paymentMethod);
 
   return (
     <>
       <WishesForm
         wishes={wishes}
-        locks={isReaderLocked ? READER_LOCK : undefined}
+        locks={draftLocks(wishes, paymentMethod)}
         onChange={(changed) => changeDraft({ wishes: { ...wishes, ...changed } })}
         {...formProps}
       />
