@@ -53,6 +53,8 @@ export default defineConfig([
     settings: { react: { version: '19' } },
     // Metro's export already proves that imports resolve, and libraries document their default export.
     rules: {
+      // With inline requires, a missing name would fail only when it is first used.
+      'import/named': 'error',
       'import/namespace': 'off',
       'import/no-unresolved': 'off',
       'import/no-named-as-default-member': 'off',

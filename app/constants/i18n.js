@@ -1,13 +1,12 @@
-import { getLocales } from 'expo-localization';
 import { createInstance } from 'i18next';
 
+import { phoneLanguages } from './phoneLanguages';
 import en from './texts/en';
 import ru from './texts/ru';
 
 const resources = { en: { translation: en }, ru: { translation: ru } };
 
-export const language =
-  getLocales().find(({ languageCode }) => languageCode in resources)?.languageCode ?? 'en';
+export const language = phoneLanguages().find((code) => code in resources) ?? 'en';
 
 const i18n = createInstance();
 i18n.init({

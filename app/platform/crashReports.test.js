@@ -1,3 +1,4 @@
+// eslint-disable-next-line import/named -- ESLint looks at the web twin.
 import { withoutPersonalData } from './crashReports';
 
 const originalHandler = ErrorUtils.getGlobalHandler();

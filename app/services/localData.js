@@ -3,8 +3,9 @@ import { useChatSeenStore } from '../stores/chatSeen.store';
 import { dropAbandonedDraft, useDraftStore } from '../stores/draft.store';
 import { useLocationStore } from '../stores/location.store';
 import { useOutboxStore } from '../stores/outbox.store';
-import { dropTokens, loadSession } from '../stores/session.store';
+import { dropTokens, readStoredTokens, useSessionStore } from '../stores/session.store';
 import { clearQueryCache, loadQueryCache } from './queryCache';
+import { followRider } from './riderLocation';
 
 // Named here because a module runs only when first used, so a store cannot sign itself up in time.
 const RIDER_STORES = [useChatSeenStore, useDraftStore, useLocationStore, useOutboxStore];
@@ -16,9 +17,11 @@ const clearRiderStores = () =>
 
 /** Reads everything that the phone keeps, before the first screen. */
 export async function loadLocalData() {
-  await Promise.all([loadRiderStores(), loadQueryCache()]);
+  const [tokens] = await Promise.all([readStoredTokens(), loadRiderStores(), loadQueryCache()]);
   dropAbandonedDraft();
-  await loadSession();
+  // GPS looks for the rider while the Map is being drawn, and the Map then takes it over.
+  if (tokens) followRider({ ask: true });
+  useSessionStore.setState({ isLoaded: true, tokens });
 }
 
 export async function clearLocalData() {

@@ -13,10 +13,6 @@ export const readStoredTokens = () =>
     .then(JSON.parse)
     .catch(() => null);
 
-export async function loadSession() {
-  useSessionStore.setState({ isLoaded: true, tokens: await readStoredTokens() });
-}
-
 export async function keepTokens({ accessToken, refreshToken }) {
   const tokens = { accessToken, refreshToken };
   // A store that cannot be written costs a sign-in at the next launch, not this ride.

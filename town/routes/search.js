@@ -23,6 +23,8 @@ export function createSearch(graph) {
   const queue = new FlatQueue();
   let reachedCount = 0;
   let endPocket = 0;
+  let takesShortCuts = false;
+  let cheapestSkipped = UNREACHED;
 
   const costAlong = ({ state, share }) => Math.round(arcCost[stateArc[state]] * share);
 
@@ -57,6 +59,10 @@ export function createSearch(graph) {
       const pocket = statePocket[next];
       const isShortCut = pocket !== 0 && pocket !== endPocket && pocket !== statePocket[state];
       const cost = costSoFar + moveCost[move] + (isShortCut ? SHORT_CUT_COST : 0);
+      if (isShortCut && !takesShortCuts) {
+        if (cost < cheapestSkipped) cheapestSkipped = cost;
+        continue;
+      }
       if (cost >= costs[next]) continue;
       if (costs[next] === UNREACHED) {
         reached[reachedCount++] = next;
@@ -88,10 +94,9 @@ export function createSearch(graph) {
     return { cost, start: starts[~state], end, moves: moves.reverse() };
   }
 
-  return function cheapest(starts, ends) {
+  function search(starts, ends) {
     while (reachedCount > 0) costs[reached[--reachedCount]] = UNREACHED;
     queue.clear();
-    aimAt(ends);
     starts.forEach((start, index) => leave(start.state, -costAlong(start), ~index));
 
     let best = straightAhead(starts, ends);
@@ -107,5 +112,15 @@ export function createSearch(graph) {
       leave(state, costs[state], state);
     }
     return best;
+  }
+
+  // Nearly every route is cheaper than any short cut, so the first search leaves them out.
+  return function cheapest(starts, ends) {
+    aimAt(ends);
+    takesShortCuts = false;
+    cheapestSkipped = UNREACHED;
+    const best = search(starts, ends);
+    takesShortCuts = best.cost > cheapestSkipped;
+    return takesShortCuts ? search(starts, ends) : best;
   };
 }

@@ -6,8 +6,9 @@ import Button from '../../components/Button';
 import EmptyState from '../../components/EmptyState';
 import { t } from '../../constants/i18n';
 import { reportCrash } from '../../platform/crashReports';
+import { heldActiveOrders } from '../../services/orderCache';
 import useDispatcher from '../ride/parts/useDispatcher';
-import { heldActiveOrders, routeToOrder } from './orderRoute';
+import { routeToOrder } from './orderRoute';
 
 function Crashed({ resetErrorBoundary: restart }) {
   const [order] = heldActiveOrders();

@@ -74,6 +74,19 @@ describe('a live order', () => {
     expectNoText('Try again');
   });
 
+  test('a screen that fails to draw leads back to the order', async () => {
+    await follow();
+    console.error.mockImplementation(() => {});
+    const sound = api.order(id);
+    await dispatch(id, { wishes: null });
+    expectText('Something went wrong');
+    console.error.mockClear();
+
+    await dispatch(id, { wishes: sound.wishes });
+    await tap('Back to my order');
+    expectText('Your car is on its way');
+  });
+
   test('an older order is ignored, from the socket or from a request', async () => {
     await follow();
     const older = api.order(id);

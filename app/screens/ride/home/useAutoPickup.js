@@ -2,6 +2,7 @@ import { useEffect, useState } from 'react';
 
 import { onForeground } from '../../../platform/foreground';
 import { usePlaceAt } from '../../../services/places.service';
+import { isCoarse } from '../../../services/riderLocation';
 import {
   changeDraft,
   choosePickup,
@@ -11,7 +12,7 @@ import {
   useDraftStore,
 } from '../../../stores/draft.store';
 import { useLocationStore } from '../../../stores/location.store';
-import useRiderLocation, { isCoarse } from './useRiderLocation';
+import useRiderLocation from './useRiderLocation';
 
 // GPS is not exact enough to overrule the entrance that the rider gave last time.
 const withGuessedEntrance = ({ entrance, ...place }) => ({ ...place, guessedEntrance: entrance });
