@@ -45,6 +45,7 @@ async function createContext(app, settings, { town, demo = false, now = Date.now
     provider: settings.payments && new WebhookSender(settings.payments),
     db: await openDatabase(settings, app.log),
   };
+  ctx.router = ctx.town.startRouter();
   ctx.jobs = new JobQueue(ctx, JOB_HANDLERS);
   ctx.live = new LiveHub(ctx);
   ctx.metrics = createMetrics(ctx);
@@ -72,7 +73,7 @@ export async function createServer(settings, options = {}) {
   app.addHook('onClose', async () => {
     await ctx.jobs.stop(() => Promise.all([ctx.dispatch.close(), ctx.provider?.close()]));
     await ctx.live.stop();
-    await ctx.db.close();
+    await Promise.all([ctx.db.close(), ctx.router.close()]);
   });
   let isClosing = false;
   app.addHook('preClose', async () => {

@@ -1,6 +1,7 @@
 import { openAddresses } from './addresses/index.js';
 import { polygonsContain } from './geo.js';
 import { openRoutes } from './routes/openRoutes.js';
+import { startRouter } from './routes/startRouter.js';
 import { loadTown } from './store.js';
 import { openTiles } from './tiles/index.js';
 
@@ -15,7 +16,7 @@ export async function importTown(options) {
   return importer.importTown(options);
 }
 
-/** The town last imported into `dataDir`. All its functions are synchronous. */
+/** The town last imported into `dataDir`. Its functions are synchronous, but for its router's. */
 export async function openTown(dataDir) {
   const { data, version } = await loadTown(dataDir);
   const { outline, center } = data;
@@ -23,5 +24,15 @@ export async function openTown(dataDir) {
   const { route } = openRoutes(data.routes, outline);
   const { tile } = openTiles(data.tiles);
   const contains = (point) => polygonsContain(outline.area.coordinates, point);
-  return { ...outline, center, version, contains, search, reverse, route, tile };
+  return {
+    ...outline,
+    center,
+    version,
+    contains,
+    search,
+    reverse,
+    route,
+    tile,
+    startRouter: () => startRouter(data.routes, outline),
+  };
 }

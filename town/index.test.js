@@ -46,6 +46,15 @@ test('an imported town opens, finds houses and routes between them', async () =>
   const [house] = town.search('мира 1');
   assert.equal(town.reverse(house).label, `${STREET_NAME}, 1`);
   assertAbout(town.route([house, at(0, 0)]).distanceM, 1900, 15);
+
+  const router = town.startRouter();
+  const trips = [
+    [house, at(0, 0)],
+    [at(500, 0), house, at(0, 0)],
+    [house, at(0, 9000)],
+  ];
+  assert.deepEqual(await Promise.all(trips.map(router.route)), trips.map(town.route));
+  await router.close();
 });
 
 test("an area file takes the boundary's place", async () => {

@@ -12,13 +12,14 @@ export async function keepingTotals(tx, rider, work) {
 
 /**
  * A transaction for a signed-in rider. Every change to anything that a rider owns first locks the
- * rider's row, so that their orders, cards, bonuses and debt always agree.
+ * rider's row, so that their orders, cards, bonuses and debt always agree. What `readAlong(tx)` reads, in the
+ * same trip to the database and under that lock, is the second argument of `work`.
  */
-export const withRider = (ctx, userId, work) =>
+export const withRider = (ctx, userId, work, readAlong) =>
   ctx.db.transaction(async (tx) => {
-    const rider = await tx.get(lockUser, { id: userId });
+    const [rider, read] = await Promise.all([tx.get(lockUser, { id: userId }), readAlong?.(tx)]);
     if (!rider?.phone) refuse('unauthorized');
-    return keepingTotals(tx, rider, () => work({ ctx, tx, rider }));
+    return keepingTotals(tx, rider, () => work({ ctx, tx, rider }, read));
   });
 
 export const presentUser = (user) => ({

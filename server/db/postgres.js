@@ -28,7 +28,7 @@ function queryInBatch(client, query) {
   const { stream } = client.connection;
   stream.cork();
   process.nextTick(() => stream.uncork());
-  return client.query(query);
+  return client.query(...query);
 }
 
 export async function openPostgres({ databaseUrl }, log) {
@@ -53,20 +53,21 @@ export async function openPostgres({ databaseUrl }, log) {
 
   const compile = createCompiler(kysely, postgresDialect);
   const bound = (query, values) => {
-    const { name, text, bind } = compile(query);
-    return { name, text, values: bind(values) };
+    const compiled = compile(query);
+    // The driver copies a query's own fields slowly, and leaves inherited ones alone.
+    return [Object.create(compiled), compiled.bind(values)];
   };
 
   /** Statements are sent without waiting for one another, so the first failure is kept for the end. */
   async function attempt(work, durable) {
     const client = await pool.connect().catch(failed);
     let failure;
-    const send = (query) =>
+    const send = (...query) =>
       queryInBatch(client, query).catch((error) => {
         failure ??= new StorageError(error);
       });
     const tx = new Transaction((query, values) => {
-      const rows = send(bound(query, values)).then(
+      const rows = send(...bound(query, values)).then(
         (answer) => answer?.rows ?? Promise.reject(failure),
       );
       rows.catch(ignore);
@@ -92,7 +93,8 @@ export async function openPostgres({ databaseUrl }, log) {
       error.code === DEADLOCK ? attempt(work, durable) : Promise.reject(error),
     );
 
-  const read = (query, values) => pool.query(bound(query, values)).then(({ rows }) => rows, failed);
+  const read = (query, values) =>
+    pool.query(...bound(query, values)).then(({ rows }) => rows, failed);
   return Object.assign(new Reader(read), {
     transaction,
     joinPeers: (handlers) => joinPeers(options, handlers, log),

@@ -1,5 +1,6 @@
 import { estimateFare } from '../../rules/fare.js';
 import { checkOffer, priceWithGap } from '../../rules/offer.js';
+import { tripPoints } from '../../rules/trip.js';
 import { checkWishes, mergeWishes, NO_WISHES } from '../../rules/wishes.js';
 import { withRider } from '../accounts/rider.js';
 import { newId } from '../db/ids.js';
@@ -7,8 +8,8 @@ import { enforce, refuse } from '../Refusal.js';
 import { admitSearch } from './admitSearch.js';
 import { addOrder } from './changeOrder.js';
 import { openLock } from './priceLocks.js';
-import { currentTerms, routeTrip, tripSubject } from './quotes.js';
-import { once } from './requestKeys.js';
+import { checkRoute, currentTerms, tripSubject } from './quotes.js';
+import { once, readKey } from './requestKeys.js';
 import { bonusesFor, searching } from './transitions.js';
 
 function priceTrip(ctx, trip, route, wishes) {
@@ -64,8 +65,8 @@ function newOrder({ ctx, rider }, { trip, wishes, route, price, card, groupId, c
   return order;
 }
 
-async function placeOrders(scope, trip, wishes) {
-  const route = routeTrip(scope.ctx, trip);
+async function placeOrders(scope, trip, wishes, found) {
+  const route = checkRoute(scope.ctx, trip, found);
   const price = priceTrip(scope.ctx, trip, route, wishes);
   const card = await admitSearch(scope, trip);
   const groupId = trip.cars > 1 ? newId() : null;
@@ -83,10 +84,12 @@ async function placeOrders(scope, trip, wishes) {
 }
 
 /** Gives `{ orders }` as JSON text. */
-export function createOrders(ctx, userId, key, body) {
+export async function createOrders(ctx, userId, key, body) {
   const wishes = mergeWishes(NO_WISHES, body.wishes);
   enforce(checkWishes(wishes, body.paymentMethod));
-  return withRider(ctx, userId, (scope) =>
-    once(scope, { key, body }, () => placeOrders(scope, body, wishes)),
-  );
+  // Found before the transaction, which then holds its lock for less time.
+  const found = await ctx.router.route(tripPoints(body));
+  const place = (scope, earlier) =>
+    once(scope, { key, earlier, body }, () => placeOrders(scope, body, wishes, found));
+  return withRider(ctx, userId, place, (tx) => readKey(tx, userId, key));
 }

@@ -8,7 +8,7 @@ import { changeOrder, visibleTo, withOrder } from './changeOrder.js';
 import { presentOrder } from './present.js';
 import { issueLock, lockSubject, openLock } from './priceLocks.js';
 import { readOrder } from './queries.js';
-import { once } from './requestKeys.js';
+import { once, readKey } from './requestKeys.js';
 import { nextVersion, searching } from './transitions.js';
 
 // An order travels whole in every event, so its history cannot be endless.
@@ -90,6 +90,7 @@ async function applyEdit(scope, change) {
 
 /** Gives the Order as JSON text. */
 export const saveEdit = (ctx, target, key, body) =>
-  withOrder(ctx, target, (scope) =>
-    once(scope, { key, target: target.id, body }, () => applyEdit(scope, body)),
-  );
+  withOrder(ctx, target, async (scope) => {
+    const earlier = await readKey(scope.tx, target.userId, key);
+    return once(scope, { key, earlier, target: target.id, body }, () => applyEdit(scope, body));
+  });

@@ -5,11 +5,12 @@ import { issueLock, lockSubject } from './priceLocks.js';
 
 export const tripSubject = (trip) => lockSubject(tripPoints(trip));
 
-export function routeTrip({ town }, trip) {
+/** `found` is what the router gave for the trip's points. */
+export function checkRoute({ town }, trip, found) {
   for (const field of ['pickup', 'destination']) {
     if (!town.contains(trip[field])) refuse('outside_area', { field });
   }
-  const { distanceM, durationS, path } = town.route(tripPoints(trip)) ?? refuse('no_route');
+  const { distanceM, durationS, path } = found ?? refuse('no_route');
   return { distanceM, durationS, path, intercity: trip.stops.some((stop) => !town.contains(stop)) };
 }
 
@@ -21,7 +22,7 @@ export const currentTerms = ({ firm }, { distanceM, durationS }) => ({
 });
 
 export function quoteTrip(ctx, trip) {
-  const route = routeTrip(ctx, trip);
+  const route = checkRoute(ctx, trip, ctx.town.route(tripPoints(trip)));
   const terms = currentTerms(ctx, route);
   const estimates = Object.fromEntries(
     TARIFF_CODES.map((code) => [code, estimateFare(terms.rates[code], route, trip.wishes)]),

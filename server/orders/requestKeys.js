@@ -20,17 +20,18 @@ const keyOfUser = statement((db, p) =>
     .where('key', '=', p.key),
 );
 
+export const readKey = (tx, userId, key) => tx.get(keyOfUser, { userId, key });
+
 /**
- * Does `work` once for a key, and gives its answer as JSON text, then and for every repeat. The rider's
- * lock makes repeats wait for the first. A newer `priceLock` does not make a request another one.
+ * Does `work` once for a key, and gives its answer as JSON text, then and for every repeat. `earlier` is
+ * from `readKey`, under the rider's lock. A newer `priceLock` does not make a request another one.
  */
 export async function once(
   { ctx, tx, rider },
-  { key, target, body: { priceLock, ...body } },
+  { key, earlier, target, body: { priceLock, ...body } },
   work,
 ) {
   const fingerprint = digest(JSON.stringify([target, body]));
-  const earlier = await tx.get(keyOfUser, { userId: rider.id, key });
   if (earlier) return earlier.fingerprint === fingerprint ? earlier.response : refuse('key_reused');
   const response = JSON.stringify(await work());
   tx.run(insertKey, {

@@ -21,6 +21,7 @@ const TOWN = {
   version: 'one',
   contains,
   route,
+  startRouter: () => ({ route: async (points) => route(points), close() {} }),
   search: () => [HOUSE],
   reverse: (point) => (contains(point) ? HOUSE : null),
   tile: (zoom) => (zoom === 14 ? Buffer.from('tile') : null),
