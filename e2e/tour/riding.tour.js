@@ -55,6 +55,37 @@ test('a trip with changes', async ({ app, account, driver, tour, shot, places, s
   await shot('44-summary');
 });
 
+test('a chat with a pin, a withdrawal and a refused message', async ({
+  app,
+  account,
+  driver,
+  tour,
+  shot,
+  network,
+  say,
+}) => {
+  const order = await driver.advance((await tour.order())[0], 'arriving');
+  await app.open(account);
+  await tour.tap('active.chat');
+  await shot('51-chat-empty');
+  await tour.tap('chat.sendLocation');
+  await app.text(say('chat.openPin')).tap();
+  await shot('52-chat-pin');
+  await tour.tap('common.back');
+  await driver.send('driver.withdrew', { orderId: order.id });
+  await tour.see('chat.pin');
+  await network.cut();
+  await app.field(say('chat.message')).fill('Вы где?');
+  await app.tap(new RegExp(`${say('chat.send').source}$`));
+  await shot('53-chat-offline');
+  await driver.send('order.status', { orderId: order.id, status: 'cancelled' });
+  network.restore();
+  await tour.see('chat.remove');
+  await shot('54-chat-refused');
+  await tour.tap('common.back');
+  await shot('55-cancelled');
+});
+
 test('no cars, and a lost reply', async ({
   app,
   account,
