@@ -8,6 +8,8 @@ import AppText, { scalableType } from './AppText';
 import Icon from './Icon';
 import LiveText from './LiveText';
 
+const TYPE = { fontFamily: fonts.medium, fontSize: 16 };
+
 export const isTooLong = (text, max) => countCharacters(text.trim()) > max;
 
 /**
@@ -22,6 +24,7 @@ export default function Field({
   trailing,
   error,
   maxCharacters,
+  maxScale = 2,
   value,
   onFocus,
   style,
@@ -47,20 +50,28 @@ export default function Field({
       )}
       <View style={[styles.box, isFocused && styles.focused, problem && styles.wrong]}>
         {icon && <Icon name={icon} size={20} />}
-        {prefix && <AppText variant="item">{prefix}</AppText>}
+        {prefix && (
+          <AppText variant="item" maxScale={maxScale}>
+            {prefix}
+          </AppText>
+        )}
         <TextInput
           aria-label={label}
           value={value}
           placeholderTextColor={colors.hint}
           selectionColor={colors.accent}
           keyboardAppearance="dark"
-          maxFontSizeMultiplier={2}
+          maxFontSizeMultiplier={maxScale}
           onFocus={(event) => {
             setFocused(true);
             onFocus?.(event);
           }}
           onBlur={() => setFocused(false)}
-          style={[styles.input, inputProps.multiline && styles.multiline]}
+          style={[
+            styles.input,
+            scalableType(TYPE, maxScale),
+            inputProps.multiline && styles.multiline,
+          ]}
           {...inputProps}
         />
         {trailing}
@@ -96,7 +107,7 @@ const styles = StyleSheet.create({
     minHeight: sizes.control,
     paddingLeft: 0,
     paddingRight: space.m,
-    ...scalableType({ fontFamily: fonts.medium, fontSize: 16 }),
+
     color: colors.text,
   },
   multiline: { minHeight: 72, maxHeight: 140, paddingVertical: space.m, textAlignVertical: 'top' },

@@ -15,6 +15,8 @@ export default function PhoneField({ value, onChange, ...props }) {
 
   return (
     <Field
+      // Any larger, and the number would not fit a small phone.
+      maxScale={1.5}
       icon="call-outline"
       prefix="+7"
       placeholder="(900) 000-00-00"

@@ -100,6 +100,12 @@ export const test = base.extend({
         await expect(app.button(say('fare.details'))).toBeVisible();
         await app.role('radio', say(`tariffs.${code}.name`)).tap();
       },
+      /** With large text, part of a sheet lies below its fold. */
+      async pullSheetUp() {
+        await app.role('heading').hover();
+        await app.page.mouse.wheel(0, 1);
+        await settle(app.page);
+      },
       async pick(place) {
         await expect(app.page.locator('input:focus')).toBeVisible();
         await app.page.keyboard.type(place.typed);

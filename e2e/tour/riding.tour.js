@@ -13,6 +13,7 @@ test('a trip with changes', async ({ app, account, driver, tour, shot, places, s
   await shot('31-arriving');
   await tour.tap('active.edit');
   await shot('32-edit');
+  await tour.pullSheetUp();
   await tour.tap('edit.changeFare');
   await app.button(/^\+10/).tap();
   await shot('33-edit-fare');

@@ -11,6 +11,7 @@ import { t } from '../../../constants/i18n';
 import { colors, space } from '../../../constants/theme';
 import { useUnreadCount } from '../../../services/chat.service';
 import CancelDialog from '../parts/CancelDialog';
+import useDispatcher from '../parts/useDispatcher';
 import useSendLocation from '../parts/useSendLocation';
 
 function Action({ icon, title, label = title, tone = 'accent', badge, busy, ...props }) {
@@ -58,10 +59,12 @@ function DriverActions({ orderId }) {
 
 export default function OrderActions({ order }) {
   const navigation = useNavigation();
+  const dispatcher = useDispatcher();
   const [isCancelling, setCancelling] = useState(false);
   return (
     <View style={styles.actions}>
       {hasCar(order) && <DriverActions orderId={order.id} />}
+      {order.status === 'no_cars' && dispatcher && <Action icon="call" {...dispatcher} />}
       <Action
         icon="create"
         title={t('active.edit')}

@@ -11,7 +11,6 @@ import { useOrderEdit } from '../../../services/editing.service';
 import { showToast } from '../../../stores/toast.store';
 import EditOutcome from '../parts/EditOutcome';
 import OtherTariffDialog from './OtherTariffDialog';
-import useDispatcher from '../parts/useDispatcher';
 
 const RAISES = [20, 50];
 
@@ -22,7 +21,6 @@ const holds = (order, { offeredPrice = order.fare, tariff = order.tariff }) =>
 
 /** One-tap ways to find a car sooner, or to find one at all after a search has failed. */
 export default function SearchOptions({ order }) {
-  const dispatcher = useDispatcher();
   const edit = useOrderEdit(order, sayUpdated);
   const [isChoosingTariff, setChoosingTariff] = useState(false);
   const hasFailed = order.status === 'no_cars';
@@ -76,9 +74,6 @@ export default function SearchOptions({ order }) {
               style={styles.option}
             />
             {option(t('active.tryAgain'), {})}
-            {dispatcher && (
-              <Button kind="quiet" icon="call-outline" {...dispatcher} style={styles.option} />
-            )}
           </>
         )}
       </View>

@@ -4,7 +4,6 @@ import { StyleSheet, View } from 'react-native';
 
 import AppText from '../../../components/AppText';
 import Icon from '../../../components/Icon';
-import Notice from '../../../components/Notice';
 import Touch from '../../../components/Touch';
 import { formatTime } from '../../../constants/dates';
 import { describeError } from '../../../constants/errorText';
@@ -31,7 +30,9 @@ function Pin({ message: { lat, lon }, tone }) {
 }
 
 function deliveryOf({ delivered, rejectedWith }) {
-  if (rejectedWith) return t('chat.failed');
+  // A closed chat says so itself.
+  if (rejectedWith === 'order_closed') return t('chat.failed');
+  if (rejectedWith) return `${t('chat.failed')}. ${describeError({ code: rejectedWith })}`;
   return t(delivered ? 'chat.delivered' : 'chat.sending');
 }
 
@@ -62,16 +63,11 @@ function ChatBubble({ message }) {
         {isOwn && ` · ${deliveryOf(message)}`}
       </AppText>
       {message.rejectedWith && (
-        <Notice
-          tone="danger"
-          text={
-            message.rejectedWith === 'order_closed'
-              ? t('chat.closed')
-              : describeError({ code: message.rejectedWith })
-          }
-          actions={[{ title: t('chat.remove'), onPress: () => removeFromOutbox(message.clientId) }]}
-          style={styles.refusal}
-        />
+        <Touch onPress={() => removeFromOutbox(message.clientId)}>
+          <AppText variant="strong" tone="accent">
+            {t('chat.remove')}
+          </AppText>
+        </Touch>
       )}
     </View>
   );
@@ -93,5 +89,4 @@ const styles = StyleSheet.create({
   pin: { flexDirection: 'row', alignItems: 'center', gap: space.s },
   shrinks: { flexShrink: 1 },
   system: { paddingVertical: space.m },
-  refusal: { alignSelf: 'stretch' },
 });
