@@ -30,7 +30,7 @@ export const leaseJobs = statement((db, p, dialect) =>
   db
     .updateTable('jobs')
     .set((eb) => ({ runAt: p.until, attempts: eb('attempts', '+', 1) }))
-    .where('id', 'in', dialect.unlockedOnly(due(db, p, p.type).limit(p.limit)))
+    .where(dialect.amongUnlocked('id', due(db, p, p.type).limit(p.limit)))
     .returningAll(),
 );
 
