@@ -1,5 +1,5 @@
-import { NavigationContext } from '@react-navigation/native';
-import { useContext, useEffect } from 'react';
+import { useNavigation } from '@react-navigation/native';
+import { useEffect } from 'react';
 import { AccessibilityInfo } from 'react-native';
 
 /**
@@ -7,8 +7,8 @@ import { AccessibilityInfo } from 'react-native';
  * Only a browser follows `aria-live` on a text, so give the element that too.
  */
 export default function useAnnouncement(text) {
-  const screen = useContext(NavigationContext);
+  const screen = useNavigation();
   useEffect(() => {
-    if (text && screen?.isFocused() !== false) AccessibilityInfo.announceForAccessibility(text);
+    if (text && screen.isFocused()) AccessibilityInfo.announceForAccessibility(text);
   }, [text, screen]);
 }

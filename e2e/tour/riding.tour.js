@@ -1,5 +1,5 @@
 import { refusedWith } from '../testing/fixtures.js';
-import { test } from './fixtures.js';
+import { expect, test } from './fixtures.js';
 
 const MINUTE_MS = 60_000;
 
@@ -48,6 +48,9 @@ test('a trip with changes', async ({ app, account, driver, tour, shot, places, s
   await tour.pick(places.FAR);
   await shot('42-edit-in-trip');
   await tour.tap('edit.confirm');
+  await tour.see('active.headline.in_trip');
+  await expect(app.text(say('edit.updated'))).toBeHidden();
+  await tour.pullSheetUp();
   await tour.tap('fare.title');
   await shot('43-fare-changes');
   await tour.tap('common.close');
