@@ -1,7 +1,7 @@
 import { isListedActive, isOpen } from '../../rules/status.js';
 import { forgetCar, noteCarPosition } from '../stores/cars.store';
 import { serverNow } from '../stores/connection.store';
-import { queryClient, refetchSubjects } from './queryCache';
+import { queryClient, refetchSubjects, storeQueryCacheNow } from './queryCache';
 
 export const orderKey = (id) => ['order', id];
 export const ACTIVE_IDS_KEY = ['activeOrders'];
@@ -39,6 +39,8 @@ export function rememberOrder(order) {
   listIfActive(order);
 
   if (held?.version !== order.version) {
+    // The app may be killed the next moment, and reopened with no signal.
+    storeQueryCacheNow();
     if (held && touchesMoney(held, order)) refetchSubjects('rider', 'bonuses', 'unpaidOrders');
     if (held && !isOpen(order)) refetchSubjects('history', 'recent');
   }

@@ -3,6 +3,7 @@ import { createAsyncStoragePersister } from '@tanstack/query-async-storage-persi
 import { QueryClient, replaceEqualDeep } from '@tanstack/react-query';
 import {
   persistQueryClientRestore,
+  persistQueryClientSave,
   persistQueryClientSubscribe,
 } from '@tanstack/react-query-persist-client';
 
@@ -47,11 +48,15 @@ function firstPages(data) {
   };
 }
 
+// A persister writes at once the first time, and then at most once a second.
+const newPersister = () =>
+  createAsyncStoragePersister({ storage: AsyncStorage, key: 'city-taxi.cache' });
+
 const persistence = {
   queryClient,
   buster: STORAGE_VERSION,
   maxAge: Infinity,
-  persister: createAsyncStoragePersister({ storage: AsyncStorage, key: 'city-taxi.cache' }),
+  persister: newPersister(),
   dehydrateOptions: {
     shouldDehydrateQuery: isKept,
     shouldDehydrateMutation: () => false,
@@ -66,6 +71,9 @@ export async function loadQueryCache() {
   await queryClient.invalidateQueries({ refetchType: 'none' });
   return persistQueryClientSubscribe(persistence);
 }
+
+export const storeQueryCacheNow = () =>
+  persistQueryClientSave({ ...persistence, persister: newPersister() });
 
 export async function clearQueryCache() {
   queryClient.removeQueries({ predicate: ({ queryKey }) => queryKey[0] !== 'town' });

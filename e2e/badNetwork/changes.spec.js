@@ -122,8 +122,7 @@ test.describe('a cancel', () => {
   });
 
   test('whose reply is lost shows as done after a reload', async ({ app, account, network }) => {
-    const order = await openOrder({ app, account });
-    await app.untilStored(order.id);
+    await openOrder({ app, account });
     await loseCancel({ app, network }, 'reply');
 
     await app.page.reload();

@@ -17,7 +17,6 @@ test('the order stays on screen with no signal, and catches up when it is back',
   network,
 }) => {
   const order = await followCar({ app, account, driver });
-  await app.untilStored(CAR.plate);
   await network.cut();
   await app.see('You are offline.');
   await driver.advance(order, 'arrived');

@@ -106,12 +106,6 @@ export class RiderApp {
     return Number((await button.getAttribute('aria-label')).match(/(\d+)\s₽$/)[1]);
   }
 
-  /** The app saves what it has fetched a moment later, so a reload may need to wait for that. */
-  untilStored(text) {
-    const readStorage = () => this.page.evaluate(() => Object.values(localStorage).join());
-    return expect.poll(readStorage).toContain(text);
-  }
-
   async writeInChat(text) {
     await this.field('Message').fill(text);
     await this.tap('Send');

@@ -11,6 +11,8 @@ import {
   expectNoText,
   expectText,
   happen,
+  kill,
+  launch,
   launchSignedIn,
   live,
   loseSignal,
@@ -56,6 +58,15 @@ describe('a live order', () => {
     expect(new Set(causes)).toEqual(new Set([CarMarker, Countdown]));
     expect(screen.getByTestId('map-car').props.coordinate.latitude).toBeCloseTo(lat, 6);
     expectText(/^1:5[78]$/);
+  });
+
+  test('what the rider has just seen is there after the app is killed with no signal', async () => {
+    await follow();
+    await dispatch(id, { status: 'arrived' });
+    await loseSignal();
+    await kill();
+    await launch();
+    expectText('Your car is waiting');
   });
 
   test('an order that the server has lost to a restored backup ends', async () => {
