@@ -46,6 +46,12 @@ export class RiderApp {
     await locator.tap({ scroll: 'none' });
   }
 
+  /** Playwright's own tap scrolls on each retry, and a lowered sheet springs back under it. */
+  async scrollAndTap(locator) {
+    await locator.scrollIntoViewIfNeeded();
+    await this.tap(locator);
+  }
+
   /** Launches the app, signed in if there is an `account`. */
   async open(account) {
     await this.page.addInitScript(() => {

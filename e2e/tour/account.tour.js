@@ -45,7 +45,7 @@ test('a used account', async ({ app, account, driver, tour, shot, places }) => {
   await tour.tap('common.back');
   await tour.tab('History');
   await shot('72-history');
-  await app.text(places.SHOP.label).tap();
+  await app.scrollAndTap(app.text(places.SHOP.label));
   await shot('73-trip-detail');
   await tour.tap('common.back');
   await tour.tab('Profile');

@@ -93,12 +93,13 @@ export const test = base.extend({
 
   tour: ({ app, say, account, places }, use) =>
     use({
-      tap: (key) => app.button(say(key)).last().tap(),
+      tap: (key) => app.scrollAndTap(app.button(say(key)).last()),
       see: (key) => expect(app.text(say(key)).first()).toBeVisible(),
-      tab: (tab) => app.role('tab', new RegExp(`${say(`tabs.${tab}`).source.slice(1)}$`)).tap(),
+      tab: (tab) =>
+        app.scrollAndTap(app.role('tab', new RegExp(`${say(`tabs.${tab}`).source.slice(1)}$`))),
       async tariff(code) {
         await expect(app.button(say('fare.details'))).toBeVisible();
-        await app.role('radio', say(`tariffs.${code}.name`)).tap();
+        await app.scrollAndTap(app.role('radio', say(`tariffs.${code}.name`)));
       },
       /** With large text, part of a sheet lies below its fold. */
       async pullSheetUp() {
@@ -109,7 +110,7 @@ export const test = base.extend({
       async pick(place) {
         await expect(app.page.locator('input:focus')).toBeVisible();
         await app.page.keyboard.type(place.typed);
-        await app.result(place).first().tap();
+        await app.scrollAndTap(app.result(place).first());
       },
       async order(fields) {
         const trip = {

@@ -23,7 +23,7 @@ test('a first ride', async ({ app, page, server, tour, shot, places, say }) => {
   await page.keyboard.type(places.WORK.typed.slice(0, 4));
   await shot('15-search');
   await page.keyboard.type(places.WORK.typed.slice(4));
-  await app.result(places.WORK).first().tap();
+  await app.scrollAndTap(app.result(places.WORK).first());
   await tour.tariff('comfort');
   await shot('16-setup');
   await tour.tap('fare.details');
@@ -52,13 +52,13 @@ test('wishes, Auction and payment', async ({ app, account, tour, shot, places, s
   await shot('21-payment');
   await tour.tap('common.done');
   await tour.tap('wishes.title');
-  await app.wish(say('wishes.childSeat').source.slice(1)).tap();
+  await app.scrollAndTap(app.wish(say('wishes.childSeat').source.slice(1)));
   await tour.tap('setup.saveTemplate');
   await shot('22-save-template');
   await app.field(say('templates.name')).fill('Работа');
   await tour.tap('common.save');
-  await app.wish(say('wishes.forOther').source.slice(1)).tap();
-  await app.button(/₽$/).last().tap();
+  await app.scrollAndTap(app.wish(say('wishes.forOther').source.slice(1)));
+  await app.scrollAndTap(app.button(/₽$/).last());
   await tour.see('errors.invalid_otherPhone');
   await shot('23-wishes');
   await tour.tap('common.back');

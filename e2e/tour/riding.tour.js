@@ -15,7 +15,7 @@ test('a trip with changes', async ({ app, account, driver, tour, shot, places, s
   await shot('32-edit');
   await tour.pullSheetUp();
   await tour.tap('edit.changeFare');
-  await app.button(/^\+10/).tap();
+  await app.scrollAndTap(app.button(/^\+10/));
   await shot('33-edit-fare');
   await tour.tap('common.back');
   await shot('34-discard');
@@ -73,7 +73,7 @@ test('a chat with a pin, a withdrawal and a refused message', async ({
   await tour.tap('active.chat');
   await shot('51-chat-empty');
   await tour.tap('chat.sendLocation');
-  await app.text(say('chat.openPin')).tap();
+  await app.scrollAndTap(app.text(say('chat.openPin')));
   await shot('52-chat-pin');
   await tour.tap('common.back');
   await driver.send('driver.withdrew', { orderId: order.id });
