@@ -1,4 +1,4 @@
-import { test } from './fixtures.js';
+import { expect, test } from './fixtures.js';
 
 test('an empty account', async ({ app, account, tour, shot }) => {
   await app.open(account);
@@ -19,8 +19,22 @@ test('an empty account', async ({ app, account, tour, shot }) => {
   await tour.tap('common.back');
   await tour.tap('cards.title');
   await shot('66-cards-empty');
+});
+
+test('a card that the bank never confirms', async ({ app, account, tour, shot }) => {
+  await app.open(account);
+  await tour.tab('Profile');
+  await tour.tap('cards.title');
+  const reply = app.page.waitForResponse('**/v1/cards/form');
   await tour.tap('payment.addCard');
+  const { url, returnUrl } = await (await reply).json();
+  await expect.poll(() => app.page.frame({ url })).toBeTruthy();
   await shot('67-card-form');
+  await app.page.frame({ url }).evaluate((end) => location.assign(end), returnUrl);
+  await tour.see('cards.confirming');
+  await shot('68-card-confirming');
+  await tour.see('cards.unconfirmed');
+  await shot('69-card-unconfirmed');
 });
 
 test('a used account', async ({ app, account, driver, tour, shot, places }) => {

@@ -94,3 +94,10 @@ test('trouble with the location', async ({
   await app.tap(places.WORK.label);
   await shot('29-offline-setup');
 });
+
+test('GPS that finds nothing', async ({ app, context, account, tour, shot }) => {
+  await context.setGeolocation(null);
+  await app.open(account);
+  await tour.see('location.slow');
+  await shot('25-slow');
+});

@@ -133,3 +133,13 @@ test('three cars, and a lost signal', async ({ app, account, driver, tour, shot,
   await tour.see('common.offline');
   await shot('50-offline-order');
 });
+
+test('no location to send', async ({ app, context, account, driver, tour, shot }) => {
+  await driver.advance((await tour.order())[0], 'arriving');
+  await context.clearPermissions();
+  await app.open(account);
+  await tour.tap('active.chat');
+  await tour.tap('chat.sendLocation');
+  await tour.see('errors.location_denied');
+  await shot('56-chat-location-off');
+});
